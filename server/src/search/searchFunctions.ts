@@ -1,0 +1,1 @@
+export { resolveZip } from '../zip/resolveZip';
