@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#C72C62</color>
+    <color name="window_background">#FFFFFF</color>
+</resources>
