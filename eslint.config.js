@@ -27,7 +27,7 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig(
-  globalIgnores(['android', 'ios', 'build', 'server/dist', '.emulator-data']),
+  globalIgnores(['android', 'ios', 'vendor', 'build', 'server/dist', '.emulator-data']),
   js.configs.recommended,
   {
     plugins: { 'import-x': importX },

@@ -63,7 +63,10 @@ const campDocumentSchema = z
       name: createRequiredTextSchema(MAX_CAMP_NAME_LENGTH),
       operator_type: operatorTypeSchema,
       format: campFormatSchema,
-      activities: z.array(activitySchema, 'must be a non-empty array').min(1),
+      activities: z
+        .array(activitySchema, 'must be a non-empty array')
+        .min(1)
+        .transform(activities => [...new Set(activities)]),
       min_age: ageSchema,
       max_age: ageSchema,
       address: defaultedTextSchema,

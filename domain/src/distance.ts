@@ -1,5 +1,6 @@
 import { distanceBetween } from 'geofire-common';
 import { z } from 'zod';
+import { formatInteger } from './textFormatting';
 
 export interface Coordinates {
   lat: number;
@@ -15,4 +16,13 @@ export const longitudeSchema = z.number('must be a number from -180 to 180').min
 export function getDistanceMiles(origin: Coordinates, destination: Coordinates): number {
   const kilometers = distanceBetween([origin.lat, origin.lng], [destination.lat, destination.lng]);
   return kilometers / KILOMETERS_PER_MILE;
+}
+
+/** Returns "0.6 mi" or "12 mi", or "about 3 mi" for a camp located only by its ZIP or town. */
+export function formatDistance(distanceMiles: number, isApproximate = false): string {
+  if (isApproximate) {
+    return `about ${formatInteger(Math.max(1, Math.round(distanceMiles)))} mi`;
+  }
+  const tenthsText = distanceMiles.toFixed(1);
+  return `${Number(tenthsText) < 10 ? tenthsText : formatInteger(Math.round(distanceMiles))} mi`;
 }

@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  FRIDAY,
   getIsoWeekday,
   MONDAY,
   type CalendarDate,
@@ -16,6 +17,11 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 /** Returns Monday to Sunday of the week that begins on `weekStart`. */
 export function getWeekRange(weekStart: CalendarDate): DateRange {
   return { start_date: weekStart, end_date: addCalendarDays(weekStart, DAYS_PER_WEEK - 1) };
+}
+
+/** Returns Monday to Friday of the week that begins on `weekStart`. */
+export function getWeekdayRange(weekStart: CalendarDate): DateRange {
+  return { start_date: weekStart, end_date: addCalendarDays(weekStart, FRIDAY - MONDAY) };
 }
 
 /** Returns every Monday-to-Sunday week that `range` overlaps, in order. */
