@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { ActionBar } from './ActionBar';
+import { BackButton } from './BackButton';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+interface FormLayoutProps extends PropsWithChildren {
+  /** Shown with a back button. Omit it on a screen that has no previous screen. */
+  title?: string;
+  /** Stays visible above the keyboard. */
+  footer?: ReactElement;
+}
+
+/** A screen of scrolling content that stays usable while the keyboard is open. */
+export function FormLayout({ title, footer, children }: FormLayoutProps): ReactElement {
+  return (
+    <Screen>
+      {/* Android is edge-to-edge and does not resize the window, so it needs `padding` too. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        {title !== undefined && <ScreenHeader title={title} leading={<BackButton />} />}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer !== undefined && <ActionBar>{footer}</ActionBar>}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl + spacing.xl,
+  },
+});

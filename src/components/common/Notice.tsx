@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing, statusColors, type StatusVariant } from '../../theme';
+import { AppText } from './AppText';
+import type { ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { TextButton } from './TextButton';
+
+const DEFAULT_ICONS: Record<StatusVariant, IconName> = {
+  danger: 'alert-circle-outline',
+  warning: 'alert-outline',
+  success: 'check-circle-outline',
+  neutral: 'information-outline',
+};
+
+interface NoticeProps extends PropsWithChildren {
+  variant: StatusVariant;
+  icon?: IconName;
+  action?: ButtonAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline banner. `children` is its text. */
+export function Notice({
+  variant,
+  icon = DEFAULT_ICONS[variant],
+  action,
+  style,
+  children,
+}: NoticeProps): ReactElement {
+  const { foreground, background } = statusColors[variant];
+  return (
+    <View style={[styles.notice, { backgroundColor: background }, style]}>
+      <Icon name={icon} color={foreground} />
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="control"
+        color={foreground}
+        style={styles.text}
+      >
+        {children}
+      </AppText>
+      {action !== undefined && <TextButton color={foreground} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.cell,
+  },
+  text: { flex: 1, paddingVertical: 10, fontWeight: '400' },
+});
