@@ -55,8 +55,8 @@ function offsetCoordinate(degrees: number): number {
 }
 
 export function generateVenue(region: Region): Venue {
-  const { zip, town, state, lat, lng } = drawZipLocation(region);
   const format = drawBoolean(region.isMetroArea ? 0.1 : 0.22) ? 'overnight' : 'day';
+  const { zip, town, state, lat, lng } = drawZipLocation(region, format);
   const operatorType = drawBoolean(format === 'day' ? 0.35 : 0.08) ? 'municipal' : 'private';
   return {
     name: generateVenueName(town, format, operatorType),
