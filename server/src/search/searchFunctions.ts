@@ -1,1 +1,3 @@
 export { resolveZip } from '../zip/resolveZip';
+export { searchCamps } from './searchCamps';
+export { updateSearchIndex } from './updateSearchIndex';
