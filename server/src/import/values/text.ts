@@ -1,0 +1,23 @@
+export function collapseWhitespace(text: string): string {
+  // Does not match a single space, so that clean text is returned without a copy.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+}
+
+/** Returns a key that is equal for texts that differ only in case and whitespace. */
+export function toComparisonKey(text: string): string {
+  return collapseWhitespace(text).toLowerCase();
+}
+
+/** Replaces typographic hyphens, dashes and minus signs with the ASCII hyphen. */
+export function normalizeDashes(text: string): string {
+  return text.replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
+/** Compares by code unit, so that the order does not depend on the machine's locale. */
+export function compareText(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
+export function quoteAll(texts: string[]): string {
+  return texts.map(text => JSON.stringify(text)).join(', ');
+}
