@@ -1,4 +1,7 @@
 import path from 'node:path';
 import { buildFunctions } from './buildFunctions';
+import { writeLockFile } from './writeLockFile';
 
-void buildFunctions(path.join(__dirname, '../dist'));
+const outputDirectory = path.join(__dirname, '../dist');
+
+void buildFunctions(outputDirectory).then(() => writeLockFile(outputDirectory));
