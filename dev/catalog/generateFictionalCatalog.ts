@@ -1,6 +1,5 @@
-import { getCalendarYear, toCalendarDate } from '@sunweeks/domain/calendarDate';
 import type { Camp, CampFormat } from '@sunweeks/domain/camp';
-import { getPlannedSummer } from '@sunweeks/domain/summer';
+import { getComingSummerYear } from './comingSummer';
 import { generateCamp } from './generateCamp';
 import { generateVenue } from './generateVenue';
 import { drawElements, drawWeighted, setRandomSeed, type Weighted } from './random';
@@ -30,11 +29,6 @@ const VENUE_CAMP_COUNTS: Weighted<number>[] = [
   { weight: 6, value: 3 },
   { weight: 2, value: 5 },
 ];
-
-/** Returns the current year until its summer ends, and then the next year. */
-export function getComingSummerYear(): number {
-  return getCalendarYear(getPlannedSummer(null, toCalendarDate(Date.now())).start_date);
-}
 
 function generateRegionCamps(region: Region, calendar: SessionCalendar): Camp[] {
   const camps: Camp[] = [];
