@@ -6,6 +6,7 @@ import { buildFunctions } from '../../server/scripts/buildFunctions';
 import { BUILD_DIRECTORY, PROJECT_DIRECTORY } from '../projectPaths';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from './emulatorSettings';
 import { TEST_BASE_PORT, TEST_PORTS } from './testPorts';
+import { writeLocalSecrets } from './writeLocalSecrets';
 
 export interface TestEmulatorOptions {
   emulatorNames?: ('auth' | 'firestore' | 'functions')[];
@@ -42,6 +43,7 @@ async function writeTestProject(): Promise<string> {
     path.join(CONFIG_DIRECTORY, 'firestore.rules'),
   );
   await buildFunctions(path.join(CONFIG_DIRECTORY, 'functions'));
+  await writeLocalSecrets(path.join(CONFIG_DIRECTORY, 'functions'));
   return configPath;
 }
 
