@@ -1,0 +1,147 @@
+import type { AuthUser } from '../../services/backendServices';
+import type { Unsubscribe } from '../../services/deviceServices';
+import { selectUser } from '../selectors/authSelectors';
+import { selectSavedCampIds } from '../selectors/campSelectors';
+import { selectIsOnline } from '../selectors/deviceSelectors';
+import { selectPendingWriteCount, selectSyncFailure } from '../selectors/syncSelectors';
+import { savedCampIdsChanged } from '../slices/campsSlice';
+import { connectivityChanged } from '../slices/deviceSlice';
+import { queueCleared } from '../slices/queueSlice';
+import { sessionEnded, sessionStarted } from '../slices/sessionActions';
+import { retryStarted } from '../slices/syncStatusSlice';
+import type { RootState, SyncEngine } from '../storeTypes';
+import { observeStore, waitForState } from './observeStore';
+import type { SyncContext, SyncTask } from './syncContext';
+import { startUserSession } from './userSession';
+
+function isQueueEmptyOrBlocked(state: RootState): boolean {
+  return (
+    selectPendingWriteCount(state) === 0 ||
+    !selectIsOnline(state) ||
+    selectSyncFailure(state)?.canDiscard === true
+  );
+}
+
+function logFailure(operationName: string, operation: Promise<void> | undefined): void {
+  operation?.catch(error => console.warn(`${operationName} failed`, error));
+}
+
+export function createSyncEngine(context: SyncContext): SyncEngine {
+  const { store, persistor, services } = context;
+  const subscriptions: Unsubscribe[] = [];
+  let session: SyncTask | null = null;
+  let isDeletingAccount = false;
+
+  function stopSession(): void {
+    session?.stop();
+    session = null;
+  }
+
+  /** Keeps the queue, which the next session clears if it belongs to another user. */
+  function endSession(): void {
+    stopSession();
+    store.dispatch(sessionEnded());
+    logFailure('userData.terminate', services.userData.terminate());
+  }
+
+  function handleUserChange(user: AuthUser | null): void {
+    stopSession();
+    if (user === null || user.uid !== selectUser(store.getState())?.uid) {
+      endSession();
+    }
+    if (user !== null) {
+      store.dispatch(sessionStarted(user));
+      session = startUserSession(context, user.uid, finishAccountDeletion);
+      logFailure('push.register', services.push?.register());
+    }
+  }
+
+  function handleConnectivityChange(isOnline: boolean): void {
+    const wasOnline = selectIsOnline(store.getState());
+    if (isOnline && !wasOnline) {
+      // Before the dispatch, so that the reads it triggers use the new connection.
+      reconnect();
+      store.dispatch(connectivityChanged(true));
+      retrySession();
+    } else {
+      store.dispatch(connectivityChanged(isOnline));
+    }
+  }
+
+  function reconnect(): void {
+    if (session !== null) {
+      logFailure('userData.reconnect', services.userData.reconnect());
+    }
+  }
+
+  function retrySession(): void {
+    store.dispatch(retryStarted());
+    session?.retry();
+  }
+
+  function retry(): void {
+    const { hasListenerFailure, failureReason } = store.getState().syncStatus;
+    if (hasListenerFailure || failureReason === 'unreachable') {
+      reconnect();
+    }
+    retrySession();
+  }
+
+  async function signOut(): Promise<void> {
+    await services.auth.signOut();
+    store.dispatch(queueCleared());
+    endSession();
+    await Promise.all([persistor.flush(), services.secureStorage.clear()]);
+  }
+
+  async function deleteAccountOnServer(appleAuthorizationCode: string | null): Promise<void> {
+    isDeletingAccount = true;
+    try {
+      await services.auth.deleteAccount(appleAuthorizationCode);
+    } finally {
+      isDeletingAccount = false;
+    }
+  }
+
+  /** The deletion that wrote the marker may have failed partway, so this device repeats it. */
+  function finishAccountDeletion(): void {
+    if (!isDeletingAccount) {
+      stopSession();
+      store.dispatch(queueCleared());
+      logFailure('deleteAccount', deleteAccountOnServer(null).finally(signOut));
+    }
+  }
+
+  function subscribeWhenRehydrated(isRehydrated: boolean): void {
+    if (isRehydrated) {
+      subscriptions.push(
+        observeStore(store, selectSavedCampIds, ids => store.dispatch(savedCampIdsChanged(ids))),
+        services.connectivity.subscribe(handleConnectivityChange),
+        services.auth.subscribe(handleUserChange),
+      );
+    }
+  }
+
+  return {
+    start() {
+      subscriptions.push(
+        observeStore(store, state => state.device.isRehydrated, subscribeWhenRehydrated),
+      );
+    },
+    stop() {
+      subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+      stopSession();
+      void persistor.flush();
+    },
+    retry,
+    async flushQueue(timeoutMs) {
+      retry();
+      await waitForState(store, isQueueEmptyOrBlocked, timeoutMs);
+    },
+    signOut,
+    async deleteAccount(appleAuthorizationCode) {
+      await deleteAccountOnServer(appleAuthorizationCode);
+      await signOut();
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import type { Camp, Session } from '@sunweeks/domain/camp';
+import { getAssignmentId } from '@sunweeks/domain/userDocuments';
+import { selectDocuments, selectIsCampSaved, selectSave } from '../selectors/documentSelectors';
+import { campSeen } from '../slices/campsSlice';
+import type { AppThunk } from '../storeTypes';
+import { enqueueWrite, listUpdateTimes } from './enqueueWrite';
+
+export interface SessionAssignment {
+  childId: string;
+  camp: Camp;
+  session: Session;
+}
+
+export function saveCamp(camp: Camp): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectIsCampSaved(getState(), camp.id)) {
+      dispatch(campSeen(camp));
+      dispatch(enqueueWrite({ type: 'save_camp', camp_id: camp.id, camp_name: camp.name }));
+    }
+  };
+}
+
+/** Also deletes the camp's assignments that this device knows, so the caller must ask first. */
+export function unsaveCamp(campId: string): AppThunk {
+  return (dispatch, getState) => {
+    const save = selectSave(getState(), campId);
+    if (!save) {
+      return;
+    }
+    const assignments = Object.values(selectDocuments(getState()).assignments).filter(
+      assignment => assignment.camp_id === campId,
+    );
+    dispatch(
+      enqueueWrite(
+        {
+          type: 'unsave_camp',
+          camp_id: campId,
+          camp_name: save.camp_name,
+          assignment_ids: assignments.map(assignment => assignment.id),
+        },
+        listUpdateTimes(save, ...assignments),
+      ),
+    );
+  };
+}
+
+/** Also saves the camp. Returns the assignment's id; a repeated call queues nothing. */
+export function assignSession({ childId, camp, session }: SessionAssignment): AppThunk<string> {
+  return (dispatch, getState) => {
+    const assignmentId = getAssignmentId(childId, camp.id, session.id);
+    if (!(assignmentId in selectDocuments(getState()).assignments)) {
+      dispatch(campSeen(camp));
+      dispatch(
+        enqueueWrite(
+          {
+            type: 'assign_session',
+            assignment_id: assignmentId,
+            child_id: childId,
+            camp_id: camp.id,
+            camp_name: camp.name,
+            session_id: session.id,
+            start_date: session.start_date,
+            end_date: session.end_date,
+          },
+          listUpdateTimes(selectSave(getState(), camp.id)),
+        ),
+      );
+    }
+    return assignmentId;
+  };
+}
+
+/** The save remains. */
+export function removeAssignment(assignmentId: string): AppThunk {
+  return (dispatch, getState) => {
+    const assignment = selectDocuments(getState()).assignments[assignmentId];
+    if (assignment) {
+      const knownTimes = [assignment.updated_at];
+      dispatch(
+        enqueueWrite({ type: 'remove_assignment', assignment_id: assignmentId }, knownTimes),
+      );
+    }
+  };
+}
