@@ -12,7 +12,7 @@ const INNER_ZIP_FRACTION = 0.3;
 const GRID_CELL_DEGREES = 0.03;
 
 const METRO_AREAS: [centerZip: string, campCount: number][] = [
-  ['10001', 1600], // New York
+  ['10001', 1630], // New York
   ['90012', 1250], // Los Angeles
   ['60607', 900], // Chicago
   ['20001', 700], // Washington
@@ -23,7 +23,7 @@ const METRO_AREAS: [centerZip: string, campCount: number][] = [
   ['19107', 560], // Philadelphia
   ['30308', 540], // Atlanta
   ['33130', 480], // Miami
-  ['55401', 450], // Minneapolis
+  ['55401', 410], // Minneapolis
   ['98122', 430], // Seattle
   ['85004', 400], // Phoenix
   ['48201', 360], // Detroit
