@@ -114,13 +114,13 @@ const SAMPLE_CAMPS: SampleCamp[] = [
   {
     name: 'Northern Lights Space Camp',
     format: 'overnight',
-    town: 'Maple Grove',
+    town: 'Hamel',
     activities: ['STEM', 'outdoor'],
     min_age: 9,
     max_age: 14,
     description:
       'Rockets and rovers by day, telescopes by night. Lodging and all meals are included.',
-    location: { address: '9 Observatory Road', zip: '55311', lat: 45.1243, lng: -93.4996 },
+    location: { address: '9 Observatory Road', zip: '55340', lat: 45.082, lng: -93.574 },
     weekIndexes: [1, 7, 9],
     sessionTexts: { price_text: '$1,795' },
   },
