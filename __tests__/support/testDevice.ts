@@ -31,10 +31,19 @@ type Proxies = Record<'auth' | 'firestore' | 'functions', NetworkProxy>;
 type Fakes = ReturnType<typeof createFakes>;
 
 const WAIT_TIMEOUT_MS = 30_000;
+const AUTH_REQUEST_TIMEOUT_MS = 30_000;
 const openDevices = new Set<TestDevice>();
 
 // Firestore logs every dropped connection, which these devices cause on purpose.
 setLogLevel('silent');
+
+// Auth never clears its request timer of 30 s or more after a failed fetch, so Jest would not exit.
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(target, _this, timerArguments: Parameters<typeof setTimeout>) {
+    const timer = target(...timerArguments);
+    return (timerArguments[1] ?? 0) >= AUTH_REQUEST_TIMEOUT_MS ? timer.unref() : timer;
+  },
+});
 
 afterEach(async () => {
   await Promise.all([...openDevices].map(device => device.dispose()));

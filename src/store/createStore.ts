@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
 import type { AppServices } from '../services/appServices';
+import { createGuardedStorage } from './persistence/guardedStorage';
 import { createRootReducer } from './rootReducer';
 import { storeRehydrated } from './slices/deviceSlice';
 import { queueStorageFailed } from './slices/syncStatusSlice';
@@ -19,7 +20,7 @@ export interface StoreHandle {
 export function createStore(services: AppServices): StoreHandle {
   const extraArgument: ThunkExtra = { ...services, getSyncEngine: () => syncEngine };
   const store: AppStore = configureStore({
-    reducer: createRootReducer(services.keyValueStorage, () => {
+    reducer: createRootReducer(createGuardedStorage(services.keyValueStorage), () => {
       store.dispatch(queueStorageFailed());
     }),
     middleware: getDefaultMiddleware =>

@@ -14,6 +14,7 @@ import {
   type User,
 } from 'firebase/auth';
 import type { Functions } from 'firebase/functions';
+import type { DeleteAccountRequest } from '@sunweeks/domain/accountDeletion';
 import type { AuthService, AuthUser } from '../backendServices';
 import { ServiceError } from '../serviceError';
 import { callFunction } from './callFunction';
@@ -93,9 +94,7 @@ export function createAuthService(auth: Auth, functions: Functions): AuthService
     signOut: () => translateErrors(() => signOut(auth)),
 
     async deleteAccount(appleAuthorizationCode) {
-      const request = appleAuthorizationCode
-        ? { apple_authorization_code: appleAuthorizationCode }
-        : {};
+      const request: DeleteAccountRequest = { apple_authorization_code: appleAuthorizationCode };
       await translateErrors(() =>
         callFunction(functions, 'deleteAccount', request, DELETE_ACCOUNT_TIMEOUT_MS),
       );

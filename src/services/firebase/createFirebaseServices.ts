@@ -25,7 +25,9 @@ export function createFirebaseServices(options: FirebaseServicesOptions): Backen
   const app = initializeApp(options.firebaseOptions, options.appName);
   const auth = initializeAuth(app, { persistence: options.authPersistence });
   options.configureAuth?.(auth);
-  const functions = getFunctions(app, FUNCTIONS_REGION);
+  // The SDK recognises a region only if `new URL(region)` throws, which React Native's URL does not.
+  const functionsOrigin = `https://${FUNCTIONS_REGION}-${app.options.projectId}.cloudfunctions.net`;
+  const functions = getFunctions(app, functionsOrigin);
   options.configureFunctions?.(functions);
   const firestoreClient = createFirestoreClient(app, options.configureFirestore);
   return {

@@ -7,7 +7,6 @@ import {
   runTransaction,
   setDoc,
   where,
-  writeBatch,
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
@@ -58,7 +57,7 @@ async function fetchAssignments(
   return snapshot.docs;
 }
 
-/** For a write to one document. The security rules refuse it if a later write lands first. */
+/** Creates or updates one document. The security rules refuse it if a later write lands first. */
 async function writeDocument(
   firestore: Firestore,
   write: PendingWrite,
@@ -67,16 +66,17 @@ async function writeDocument(
   const documents = collectDocuments([await getDocFromServer(reference)]);
   const resolution = resolvePendingWrite(documents, write);
   for (const change of resolution.changes) {
-    if (change.document === null) {
-      await deleteDoc(reference);
-    } else {
+    if (change.document !== null) {
       await setDoc(reference, toFirestoreData(change.document), getSetOptions(change));
     }
   }
   return resolution;
 }
 
-/** For a write to several documents. It fails if one of `references` changes before the commit. */
+/**
+ * Fails if one of `references` changes before the commit. A deletion needs this even for one
+ * document, because it carries no `updated_at` for the security rules to compare.
+ */
 function writeInTransaction(
   firestore: Firestore,
   write: PendingWrite,
@@ -126,12 +126,10 @@ async function deleteChild(
     if (snapshots.length === 0) {
       break;
     }
-    const batch = writeBatch(firestore);
-    for (const { id, ref } of snapshots) {
-      batch.delete(ref);
+    await Promise.all(snapshots.map(snapshot => deleteDoc(snapshot.ref)));
+    for (const { id } of snapshots) {
       changes.push({ collection: 'assignments', id, document: null });
     }
-    await batch.commit();
   }
   return { result, changes };
 }
@@ -172,7 +170,9 @@ export function sendWrite(firestore: Firestore, write: PendingWrite): Promise<Wr
         doc(firestore, 'assignments', write.assignment_id),
       ]);
     case 'remove_assignment':
-      return writeDocument(firestore, write, doc(firestore, 'assignments', write.assignment_id));
+      return writeInTransaction(firestore, write, [
+        doc(firestore, 'assignments', write.assignment_id),
+      ]);
     case 'submit_feedback':
       return submitFeedback(firestore, write);
   }

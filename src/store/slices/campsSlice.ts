@@ -18,7 +18,7 @@ export interface CampsState {
   recent: Record<string, CachedCamp>;
 }
 
-export const MAX_RECENT_CAMP_COUNT = 300;
+const MAX_RECENT_CAMP_COUNT = 300;
 export const NOT_LOADED_CAMP: CachedCamp = { status: 'not_loaded', camp: null };
 
 /** Validates a stored `Camp`, and drops any other field, such as those of a search result. */

@@ -30,6 +30,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   const { store, persistor, services } = context;
   const subscriptions: Unsubscribe[] = [];
   let session: SyncTask | null = null;
+  let isSigningOut = false;
   let isDeletingAccount = false;
 
   function stopSession(): void {
@@ -45,6 +46,11 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   }
 
   function handleUserChange(user: AuthUser | null): void {
+    // When Auth was still starting at the sign-out, it first reports the stored user.
+    if (isSigningOut && user !== null) {
+      return;
+    }
+    isSigningOut = false;
     stopSession();
     if (user === null || user.uid !== selectUser(store.getState())?.uid) {
       endSession();
@@ -87,11 +93,15 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     retrySession();
   }
 
+  /** Clears the device first, because `auth.signOut` waits for Auth to finish starting. */
   async function signOut(): Promise<void> {
-    await services.auth.signOut();
+    isSigningOut = true;
     store.dispatch(queueCleared());
     endSession();
-    await Promise.all([persistor.flush(), services.secureStorage.clear()]);
+    const authSignOut = services.auth.signOut().finally(() => {
+      isSigningOut = false;
+    });
+    await Promise.all([authSignOut, persistor.flush(), services.secureStorage.clear()]);
   }
 
   async function deleteAccountOnServer(appleAuthorizationCode: string | null): Promise<void> {

@@ -15,7 +15,7 @@ import { observeStore } from './observeStore';
 import type { SyncContext, SyncTask } from './syncContext';
 
 /** After this long, an unsettled write is shown as unreachable. It is never sent a second time. */
-export const WRITE_TIMEOUT_MS = 10_000;
+const WRITE_TIMEOUT_MS = 10_000;
 
 interface ReplayOptions {
   /** A listener that attaches while a write is in flight can miss the written document. */
@@ -82,6 +82,7 @@ export function startWriteReplay(
     try {
       const resolution = await sendWrite(context, write);
       if (!isStopped) {
+        backoffTimer.reset();
         store.dispatch(writeAcknowledged({ write, ...resolution }));
       }
     } catch (error) {
