@@ -36,7 +36,9 @@ function countBilledWeeks(range: DateRange): number | null {
   return weekCountByLength === weekCountByCalendar ? weekCountByLength : null;
 }
 
-export function getSessionPriceDollars(session: Session): number | null {
+export function getSessionPriceDollars(
+  session: DateRange & Pick<Session, 'price_text'>,
+): number | null {
   return parsePriceDollars(session.price_text, () => countBilledWeeks(session));
 }
 
