@@ -1,0 +1,57 @@
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { createTestAccount, type TestAccountOptions } from './testAccount';
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
+
+// SafeAreaProvider starts from its parent's insets, and renders nothing until it has some.
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+/** Renders the whole app on `device`. */
+export function renderApp(device: TestDevice) {
+  return render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <App services={device.services} />
+    </SafeAreaInsetsContext>,
+  );
+}
+
+/** Creates an onboarded account and a device, and waits for the tabs. */
+export async function renderSignedInApp(
+  accountOptions: TestAccountOptions = {},
+  deviceOptions: TestDeviceOptions = {},
+) {
+  const account = await createTestAccount(accountOptions);
+  const device = await createTestDevice(deviceOptions);
+  await device.signIn(account);
+  renderApp(device);
+  await screen.findByLabelText('Settings');
+  return { account, device };
+}
+
+/** Closes the app and opens it again with the same storage and network state. */
+export async function restartApp(device: TestDevice) {
+  screen.unmount();
+  await device.restart();
+  renderApp(device);
+}
+
+export async function setDeviceOnline(device: TestDevice, isOnline: boolean) {
+  await act(async () => (isOnline ? device.goOnline() : device.goOffline()));
+}
+
+/** Waits for an enabled control with this accessible name, then presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function openTab(tabName: string) {
+  const tab = await screen.findByLabelText(tabName);
+  await act(async () => fireEvent.press(tab));
+}

@@ -1,0 +1,11 @@
+import { selectChildren } from '../store/selectors/documentSelectors';
+import { childColors, statusColors, type ColorPair } from '../theme';
+import { useAppSelector } from './useAppStore';
+
+/** Derives a child's colours from the child's index in the family. */
+export function useChildColors(childId: string): ColorPair {
+  const index = useAppSelector(state =>
+    selectChildren(state).findIndex(child => child.id === childId),
+  );
+  return childColors[index] ?? statusColors.neutral;
+}

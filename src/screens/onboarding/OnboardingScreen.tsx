@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+
+export function OnboardingScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Onboarding" />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/common/EmptyState';
+import { FormLayout } from '../../components/common/FormLayout';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { signOut } from '../../store/thunks/authThunks';
+import { retrySync } from '../../store/thunks/syncThunks';
+
+export function ProfileUnavailableScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <FormLayout>
+      <EmptyState
+        artwork="outdoor"
+        timeOfDay="night"
+        title="We couldn't load your account"
+        message="Check your connection and try again."
+        actions={[
+          { label: 'Try again', onPress: () => dispatch(retrySync()) },
+          { label: 'Sign out', onPress: () => dispatch(signOut()) },
+        ]}
+      />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Coordinates } from '@sunweeks/domain/distance';
+
+// Web Mercator arithmetic for a `MapCamera` zoom level.
+
+const TILE_SIZE = 512;
+const EQUATOR_MILES = 24901.46;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Points east and south of the world's north-west corner. */
+export interface MapPoint {
+  x: number;
+  y: number;
+}
+
+function getWorldSize(zoom: number): number {
+  return TILE_SIZE * 2 ** zoom;
+}
+
+export function projectCoordinates({ lat, lng }: Coordinates, zoom: number): MapPoint {
+  const mercatorY = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));
+  return {
+    x: (0.5 + lng / 360) * getWorldSize(zoom),
+    y: (0.5 - mercatorY / (2 * Math.PI)) * getWorldSize(zoom),
+  };
+}
+
+export function unprojectPoint({ x, y }: MapPoint, zoom: number): Coordinates {
+  const mercatorY = (0.5 - y / getWorldSize(zoom)) * 2 * Math.PI;
+  return {
+    lat: Math.atan(Math.sinh(mercatorY)) / RADIANS_PER_DEGREE,
+    lng: (x / getWorldSize(zoom) - 0.5) * 360,
+  };
+}
+
+export function getPointsPerMile(lat: number, zoom: number): number {
+  return getWorldSize(zoom) / (EQUATOR_MILES * Math.cos(lat * RADIANS_PER_DEGREE));
+}
