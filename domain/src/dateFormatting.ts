@@ -21,3 +21,11 @@ export function formatDateRange({ start_date, end_date }: DateRange): string {
   const endText = isSameMonth ? formatCalendarDate(end_date, 'd') : formatMonthDay(end_date);
   return `${formatMonthDay(start_date)} – ${endText}`;
 }
+
+/** Returns "Wed–Fri", or "Sun" for a single date. */
+export function formatWeekdayRange({ start_date, end_date }: DateRange): string {
+  const startText = formatCalendarDate(start_date, 'EEE');
+  return start_date === end_date
+    ? startText
+    : `${startText}–${formatCalendarDate(end_date, 'EEE')}`;
+}

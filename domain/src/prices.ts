@@ -1,7 +1,8 @@
-import { countDays, doRangesOverlap, type DateRange } from './calendarDate';
+import { countDays, type DateRange } from './calendarDate';
 import type { Session } from './camp';
 import { formatInteger } from './textFormatting';
-import { DAYS_PER_WEEK, getWeekdayRange, listWeeks } from './weeks';
+import { listCoveredWeekStarts } from './weekCoverage';
+import { DAYS_PER_WEEK } from './weeks';
 
 const PRICE_PATTERN =
   /^\$?\s*((?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d{1,2})?)\s*(?:(?:\/|per\s|a\s)\s*(week|wk|session|child|camper))?$/;
@@ -30,9 +31,7 @@ export function parsePriceDollars(
 /** Returns null when the length of `range` and the weeks that it has weekdays in disagree. */
 function countBilledWeeks(range: DateRange): number | null {
   const weekCountByLength = Math.max(1, Math.round(countDays(range) / DAYS_PER_WEEK));
-  const weekCountByCalendar = listWeeks(range).filter(week =>
-    doRangesOverlap(range, getWeekdayRange(week.start_date)),
-  ).length;
+  const weekCountByCalendar = listCoveredWeekStarts(range).length;
   return weekCountByLength === weekCountByCalendar ? weekCountByLength : null;
 }
 
