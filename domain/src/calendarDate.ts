@@ -46,3 +46,10 @@ export function countDays(range: DateRange): number {
 export function doRangesOverlap(left: DateRange, right: DateRange): boolean {
   return left.start_date <= right.end_date && right.start_date <= left.end_date;
 }
+
+/** Orders by `start_date`, then `end_date`. */
+export function compareDateRanges(left: DateRange, right: DateRange): number {
+  const leftKey = left.start_date + left.end_date;
+  const rightKey = right.start_date + right.end_date;
+  return Number(leftKey > rightKey) - Number(leftKey < rightKey);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { UNLIMITED_MAX_AGE } from './ages';
-import { calendarDateSchema } from './calendarDate';
+import { calendarDateSchema, compareDateRanges } from './calendarDate';
 import { latitudeSchema, longitudeSchema } from './distance';
 import { MAX_CAMP_NAME_LENGTH, MAX_ID_LENGTH } from './userDocuments';
 import { validateInput } from './validation';
@@ -104,12 +104,6 @@ export interface ParsedCampDocument {
   errorMessages: string[];
 }
 
-function compareSessions(left: Session, right: Session): number {
-  const leftKey = left.start_date + left.end_date;
-  const rightKey = right.start_date + right.end_date;
-  return Number(leftKey > rightKey) - Number(leftKey < rightKey);
-}
-
 /** Parses the data of `camps/{id}`, which curators can edit without validation. Never throws. */
 export function parseCampDocument(id: string, data: unknown): ParsedCampDocument {
   const campResult = validateInput(campDocumentSchema, data, 'camp');
@@ -131,7 +125,7 @@ export function parseCampDocument(id: string, data: unknown): ParsedCampDocument
     }
   });
   return {
-    camp: { ...campResult.value, id, sessions: sessions.sort(compareSessions) },
+    camp: { ...campResult.value, id, sessions: sessions.sort(compareDateRanges) },
     errorMessages,
   };
 }

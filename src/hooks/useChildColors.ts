@@ -1,5 +1,5 @@
 import { selectChildren } from '../store/selectors/documentSelectors';
-import { childColors, statusColors, type ColorPair } from '../theme';
+import { getChildColors, type ColorPair } from '../theme';
 import { useAppSelector } from './useAppStore';
 
 /** Derives a child's colours from the child's index in the family. */
@@ -7,5 +7,5 @@ export function useChildColors(childId: string): ColorPair {
   const index = useAppSelector(state =>
     selectChildren(state).findIndex(child => child.id === childId),
   );
-  return childColors[index] ?? statusColors.neutral;
+  return getChildColors(index);
 }

@@ -62,3 +62,8 @@ export const childColors = [
   { foreground: '#27457A', background: '#DFE7F5' },
   { foreground: '#6D4468', background: '#F1E5EF' },
 ] as const satisfies ColorPair[];
+
+/** `childIndex` is the child's index in the family, or -1 for a child that has just been deleted. */
+export function getChildColors(childIndex: number): ColorPair {
+  return childColors[childIndex] ?? statusColors.neutral;
+}

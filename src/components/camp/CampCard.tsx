@@ -10,10 +10,12 @@ import { selectPlannedSummer } from '../../store/selectors/documentSelectors';
 import { selectIsSavePending } from '../../store/selectors/syncSelectors';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
+import type { ButtonAction } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
 import { SkeletonBlock } from '../common/Skeleton';
 import { Tag, TagList } from '../common/Tag';
+import { TextButton } from '../common/TextButton';
 import { Touchable } from '../common/Touchable';
 import { PendingMarker } from '../sync/PendingMarker';
 import { ActivityTags } from './ActivityTags';
@@ -32,6 +34,10 @@ interface CampCardProps
   camp: Camp;
   distanceMiles: number;
   onPress: () => void;
+  /** Replaces the heart's default way of unsaving. */
+  onUnsave?: () => void;
+  /** A text button below the details. */
+  action?: ButtonAction;
   /** Shown after the age range. */
   ageTag?: ReactNode;
   /** What `ageTag` and `children` say, for screen readers, which read the card as one button. */
@@ -43,6 +49,8 @@ export function CampCard({
   camp,
   distanceMiles,
   onPress,
+  onUnsave,
+  action,
   ageTag,
   accessibilityDetails = [],
   children,
@@ -82,7 +90,7 @@ export function CampCard({
             {priceText !== null && <Tag label={priceText} colorPair={PRICE_COLORS} />}
           </View>
         </View>
-        <View style={styles.details}>
+        <View style={[styles.details, action && styles.detailsAboveAction]}>
           <AppText variant="cardTitle" numberOfLines={3} style={styles.name}>
             {camp.name}
           </AppText>
@@ -100,7 +108,15 @@ export function CampCard({
           {children}
         </View>
       </Touchable>
-      <SaveButton camp={camp} style={styles.saveButton} />
+      <SaveButton camp={camp} onUnsave={onUnsave} style={styles.saveButton} />
+      {/* A sibling of the card's button, because screen readers cannot reach a nested control. */}
+      {action !== undefined && (
+        <TextButton
+          {...action}
+          accessibilityLabel={`${action.label} ${camp.name}`}
+          style={styles.action}
+        />
+      )}
     </Card>
   );
 }
@@ -132,6 +148,8 @@ const styles = StyleSheet.create({
   coverImage: { borderRadius: radii.cell },
   price: { maxWidth: '100%', marginTop: 'auto' },
   details: { flex: 1, gap: spacing.xs, paddingTop: spacing.xs, paddingRight: spacing.xs },
+  detailsAboveAction: { paddingBottom: spacing.xl + spacing.xs },
+  action: { position: 'absolute', bottom: 0, left: COVER_WIDTH, marginLeft: spacing.lg },
   skeletonDetails: { justifyContent: 'space-around' },
   name: { marginRight: spacing.xxl },
   metadata: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

@@ -10,11 +10,12 @@ import { IconButton } from '../common/IconButton';
 
 interface SaveButtonProps {
   camp: Camp;
+  onUnsave?: () => void;
   isElevated?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SaveButton({ camp, ...buttonProps }: SaveButtonProps): ReactElement {
+export function SaveButton({ camp, onUnsave, ...buttonProps }: SaveButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const unsaveCamp = useUnsaveCamp();
   const isSaved = useAppSelector(state => selectIsCampSaved(state, camp.id));
@@ -23,7 +24,7 @@ export function SaveButton({ camp, ...buttonProps }: SaveButtonProps): ReactElem
       label={`${isSaved ? 'Unsave' : 'Save'} ${camp.name}`}
       icon={isSaved ? 'heart' : 'heart-outline'}
       color={isSaved ? colors.primary : colors.secondaryText}
-      onPress={() => (isSaved ? unsaveCamp(camp) : dispatch(saveCamp(camp)))}
+      onPress={() => (isSaved ? (onUnsave ?? unsaveCamp)(camp) : dispatch(saveCamp(camp)))}
       {...buttonProps}
     />
   );

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -15,8 +15,11 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   headerAction?: ReactNode;
+  /** Stays visible above the scrolling `children`. */
+  toolbar?: ReactElement;
   /** Stays visible below the scrolling `children`. */
   footer?: ReactElement;
+  scrollRef?: Ref<ScrollView>;
   onClose: () => void;
   /** Called after the closing animation. iOS shows one modal at a time: open the next from here. */
   onHidden?: () => void;
@@ -27,7 +30,9 @@ export function Sheet({
   title,
   subtitle,
   headerAction,
+  toolbar,
   footer,
+  scrollRef,
   onClose,
   onHidden,
   children,
@@ -71,7 +76,9 @@ export function Sheet({
             {headerAction}
             <IconButton label="Close" icon="close" color={colors.secondaryText} onPress={onClose} />
           </View>
+          {toolbar !== undefined && <View style={styles.toolbar}>{toolbar}</View>}
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
@@ -106,6 +113,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   titles: { flex: 1 },
+  toolbar: { paddingVertical: spacing.xs },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

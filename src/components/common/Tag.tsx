@@ -4,7 +4,7 @@ import { radii, spacing, type ColorPair } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface TagProps {
+export interface TagProps {
   label: string;
   colorPair: ColorPair;
   icon?: IconName;

@@ -5,23 +5,28 @@ import { selectIsOnline } from '../../store/selectors/deviceSelectors';
 import { spacing } from '../../theme';
 import { Notice } from '../common/Notice';
 
+interface OfflineBannerProps {
+  message?: string;
+  /** Set inside a container with the screen's padding, so that the banner adds no margins. */
+  isInsidePadding?: boolean;
+}
+
 /** Renders nothing while the device is online. */
 export function OfflineBanner({
   message = "You're offline. Changes will sync later.",
-}: {
-  message?: string;
-}): ReactElement | null {
+  isInsidePadding = false,
+}: OfflineBannerProps): ReactElement | null {
   const isOnline = useAppSelector(selectIsOnline);
   if (isOnline) {
     return null;
   }
   return (
-    <Notice variant="neutral" icon="cloud-off-outline" style={styles.banner}>
+    <Notice variant="neutral" icon="cloud-off-outline" style={!isInsidePadding && styles.margins}>
       {message}
     </Notice>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  margins: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });
