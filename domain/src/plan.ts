@@ -1,4 +1,4 @@
-import { doRangesOverlap, type DateRange } from './calendarDate';
+import { compareDateRanges, doRangesOverlap, type DateRange } from './calendarDate';
 import {
   classifyConflict,
   getConflictSeverity,
@@ -30,14 +30,12 @@ export interface ChildPlan {
   conflictCounts: Record<ConflictSeverity, number>;
 }
 
-function sortChronologically(assignments: readonly ResolvedAssignment[]): ResolvedAssignment[] {
-  return assignments
-    .map(assignment => ({
-      assignment,
-      key: assignment.start_date + (parseHours(assignment.hours_text)?.start_time ?? ''),
-    }))
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
-    .map(({ assignment }) => assignment);
+function getStartTime({ hours_text }: ResolvedAssignment): string {
+  return parseHours(hours_text)?.start_time ?? '';
+}
+
+function compareAssignments(left: ResolvedAssignment, right: ResolvedAssignment): number {
+  return compareDateRanges(left, right) || getStartTime(left).localeCompare(getStartTime(right));
 }
 
 function isInSummer(entry: PlanEntry): boolean {
@@ -72,7 +70,7 @@ export function buildChildPlan(
   summerWeeks: readonly DateRange[],
 ): ChildPlan {
   const childAssignments = assignments.filter(assignment => assignment.child_id === child.id);
-  const allEntries = sortChronologically(childAssignments).map((assignment): PlanEntry => ({
+  const allEntries = childAssignments.sort(compareAssignments).map((assignment): PlanEntry => ({
     ...assignment,
     weeks: summerWeeks.filter(week => doRangesOverlap(assignment, week)),
     conflictKinds: [],

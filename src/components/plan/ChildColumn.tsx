@@ -1,0 +1,67 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Child } from '@sunweeks/domain/userDocuments';
+import { AssignmentBlock } from './AssignmentBlock';
+import type { GridItem } from './gridItems';
+import type { PositionedItem } from './gridLayout';
+import { OpenWeekBlock, type OpenWeek } from './OpenWeekBlock';
+
+interface ColumnItemProps {
+  child: Child;
+  item: GridItem;
+  isNested: boolean;
+  onContentHeightChange: (itemKey: string, height: number) => void;
+  onOpenWeekPress: (openWeek: OpenWeek) => void;
+}
+
+// Memoised, so that a measurement moves the items without rendering them again.
+const ColumnItem = memo(function ColumnItem({
+  child,
+  item,
+  isNested,
+  onContentHeightChange,
+  onOpenWeekPress,
+}: ColumnItemProps): ReactElement {
+  const blockProps = {
+    child,
+    style: styles.block,
+    onContentHeightChange: (height: number) => onContentHeightChange(item.key, height),
+  };
+  return item.type === 'assignment' ? (
+    <AssignmentBlock {...blockProps} entry={item.entry} isNested={isNested} />
+  ) : (
+    <OpenWeekBlock
+      {...blockProps}
+      week={item.week}
+      isCellOccupied={item.isCellOccupied}
+      onPress={onOpenWeekPress}
+    />
+  );
+});
+
+interface ChildColumnProps extends Omit<ColumnItemProps, 'item' | 'isNested'> {
+  positionedItems: PositionedItem<GridItem>[];
+  width: number;
+}
+
+export function ChildColumn({
+  positionedItems,
+  width,
+  ...itemProps
+}: ChildColumnProps): ReactElement {
+  return (
+    <View style={{ width }}>
+      {positionedItems.map(({ item, top, bottom, indent }) => (
+        // With `height` instead of `minHeight`, Yoga would truncate the text before measuring it.
+        <View key={item.key} style={[styles.frame, { top, left: indent, minHeight: bottom - top }]}>
+          <ColumnItem item={item} isNested={indent > 0} {...itemProps} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', right: 0 },
+  block: { flexGrow: 1 },
+});
