@@ -1,11 +1,15 @@
-import { v5 as createUuidV5, validate as isUuid } from 'uuid';
+import { parse as parseUuid, v5 as createUuidV5, validate as isUuid } from 'uuid';
 import { normalizeTown } from './parsing/gazetteer';
 import type { CampRow } from './parsing/readCampRow';
 import type { ListedSession } from './parsing/readSession';
 
 // Saves and assignments refer to these ids. A change to the namespace or to a key's format would
 // make the next import duplicate every camp.
-const CATALOG_ID_NAMESPACE = '0b7e6c1d-52a4-4f39-8e27-9d3c41a6f580';
+const CATALOG_ID_NAMESPACE = parseUuid('0b7e6c1d-52a4-4f39-8e27-9d3c41a6f580');
+
+function deriveUuid(key: string): string {
+  return createUuidV5(Buffer.from(key), CATALOG_ID_NAMESPACE);
+}
 
 /** Returns a key that is equal for all rows of one camp. */
 export function getCampKey(row: CampRow): string {
@@ -27,7 +31,7 @@ export function getCampKey(row: CampRow): string {
 
 /** A `camp_id` that is a UUID is the document id itself, so a file can address a stored camp. */
 export function createCampId(campKey: string): string {
-  return isUuid(campKey) ? campKey : createUuidV5(campKey, CATALOG_ID_NAMESPACE);
+  return isUuid(campKey) ? campKey : deriveUuid(campKey);
 }
 
 /**
@@ -40,5 +44,5 @@ export function createSessionId(
   collisionCount: number,
 ): string {
   const sessionKey = [campId, start_date, end_date, collisionCount, hours_text.toLowerCase()];
-  return createUuidV5(sessionKey.join(' '), CATALOG_ID_NAMESPACE);
+  return deriveUuid(sessionKey.join(' '));
 }

@@ -3,24 +3,14 @@ import type { Field } from '../fields';
 import { getMaxFieldLength } from '../limits';
 import type { SheetRow } from '../reading/sheet';
 import type { Table } from '../reading/table';
-import { collapseWhitespace } from '../values/text';
+import { cleanCell } from '../values/cleanCell';
 import { parseWebUrl } from '../values/urls';
 
 type ValueParser<Value> = (text: string) => Value;
 
 const MAX_REPORTED_VALUE_LENGTH = 200;
-const EMPTY_VALUE_PATTERN = /^(?:n\/a|null|[-–—]+)$/i;
-// Control characters other than whitespace, soft hyphens, zero-width spaces and direction marks.
-const INVISIBLE_CHARACTER_PATTERN = /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u2060\ufeff]/gu;
-
-function cleanCell(cell: string, field: Field): string {
-  const visibleText = cell.normalize().replace(INVISIBLE_CHARACTER_PATTERN, '');
-  const text =
-    field === 'description'
-      ? visibleText.replaceAll('\r', '').trim()
-      : collapseWhitespace(visibleText);
-  return EMPTY_VALUE_PATTERN.test(text) ? '' : text;
-}
+// Such as #REF!, or the ### of a column too narrow for its date.
+const SPREADSHEET_ERROR_PATTERN = /^#(?:N\/A|[A-Z\d/]+[!?]|##+)$/;
 
 /** Reads the cells of one row by field, and attributes each invalid value to its cell. */
 export class RowReader {
@@ -51,6 +41,9 @@ export class RowReader {
     }
     if (text.length > getMaxFieldLength(field)) {
       this.rejectRow(field, `must be at most ${getMaxFieldLength(field)} characters`);
+    }
+    if (SPREADSHEET_ERROR_PATTERN.test(text)) {
+      this.rejectRow(field, 'is a spreadsheet error');
     }
     try {
       return parseValue(text);

@@ -44,7 +44,7 @@ export function readCampRow(
   dayFirstDate: string | undefined,
 ): CampRow {
   reader.validateWidth();
-  return {
+  const row = {
     reader,
     explicitId: reader.readText('camp_id').toLowerCase(),
     name: reader.readRequired('name', String),
@@ -58,4 +58,9 @@ export function readCampRow(
     websiteUrl: reader.readUrl('website_url') ?? '',
     session: readSession(reader, dayFirstDate),
   };
+  // Without a session, the app's Register button can only open the camp's URL.
+  if (!row.session) {
+    row.websiteUrl ||= reader.readUrl('register_url') ?? '';
+  }
+  return row;
 }

@@ -23,6 +23,8 @@ interface SheetLayout {
   missingColumns: string[];
 }
 
+const AGE_FIELDS = ['ages', 'min_age', 'max_age'];
+
 /** Each requirement lists alternatives, and each alternative lists fields that go together. */
 const REQUIREMENTS: Field[][][] = [
   [['name']],
@@ -93,14 +95,22 @@ function selectLayout(sheets: Sheet[], options: ReadOptions): SheetLayout {
   return layout;
 }
 
-function mapColumns(headers: string[], columnMappings: ColumnMapping[]): Map<Field, number> {
-  for (const mapping of columnMappings) {
-    if (!headers.some(header => isMappingForHeader(mapping, header))) {
-      throw new ImportError(
-        `--column must name one of the headers ${quoteAll(headers)}; received "${mapping.header}".`,
-      );
-    }
+function validateMapping(mapping: ColumnMapping, headers: string[]): void {
+  if (!headers.some(header => isMappingForHeader(mapping, header))) {
+    throw new ImportError(
+      `--column must name one of the headers ${quoteAll(headers)}; received "${mapping.header}".`,
+    );
   }
+  if (AGE_FIELDS.includes(mapping.field) && /grade/i.test(mapping.header)) {
+    throw new ImportError(
+      `--column cannot map "${mapping.header}" to ${mapping.field}: grades are not ages. ` +
+        'Add a column of ages to the file.',
+    );
+  }
+}
+
+function mapColumns(headers: string[], columnMappings: ColumnMapping[]): Map<Field, number> {
+  columnMappings.forEach(mapping => validateMapping(mapping, headers));
   const columns = headers
     .flatMap((header, index) => {
       const match = matchHeader(header, columnMappings);

@@ -31,7 +31,7 @@ export function keepUnsuppliedFields(
     activities: keepValue('activities', stored.activities) ?? listed.activities,
     address: keepValue('address', stored.address) ?? listed.address,
     description: keepValue('description', stored.description) ?? listed.description,
-    website_url: keepValue('website_url', stored.website_url) ?? listed.website_url,
+    website_url: listed.website_url ?? keepValue('website_url', stored.website_url),
     sessions: listed.sessions.map(session => {
       const storedSession = storedSessionsById.get(session.id);
       return {
