@@ -5,7 +5,7 @@ import type { DateRange } from '@sunweeks/domain/calendarDate';
 import type { Camp, Session } from '@sunweeks/domain/camp';
 import { USER_COLLECTIONS, type UserDocuments } from '@sunweeks/domain/documentChanges';
 import type { ChildFields } from '@sunweeks/domain/pendingWrite';
-import { getAssignmentId, getSaveId } from '@sunweeks/domain/userDocuments';
+import { seedAccount } from '../../dev/seed/seedAccount';
 import { getAdminApp, getAdminFirestore } from './adminClient';
 
 export interface TestAccountOptions {
@@ -25,63 +25,40 @@ export interface TestAccount {
   childIds: string[];
 }
 
-const CREATION_TIME = Date.UTC(2026, 0, 15);
+function createCredentials() {
+  return { email: `${randomUUID()}@example.com`, password: 'test-password' };
+}
 
 /** Creates an Auth user with no documents, whose first sign-in opens onboarding. */
 export async function createTestUser(): Promise<TestAccount> {
-  const credentials = { email: `${randomUUID()}@example.com`, password: 'test-password' };
+  const credentials = createCredentials();
   const { uid } = await getAuth(getAdminApp()).createUser(credentials);
   return { uid, ...credentials, childIds: [] };
 }
 
-/** Creates an onboarded account on the server, with one batch of the Admin SDK. */
+/** Creates an onboarded account on the server, through the Admin SDK. */
 export async function createTestAccount({
-  location: { zip, lat, lng } = { zip: '55401', lat: 44.9835, lng: -93.2683 },
+  location = { zip: '55401', lat: 44.9835, lng: -93.2683 },
   summer = { start_date: '2026-06-01', end_date: '2026-08-30' },
   children = [],
   savedCamps = [],
   assignments = [],
 }: TestAccountOptions = {}): Promise<TestAccount> {
-  const { uid, email, password } = await createTestUser();
-  const childIds = children.map(() => randomUUID());
-  const firestore = getAdminFirestore();
-  const batch = firestore.batch();
-  let documentCount = 0;
-
-  function addDocument(path: string, fields: object, creationField = 'created_at') {
-    const time = Timestamp.fromMillis(CREATION_TIME + documentCount++);
-    const data = { user_id: uid, ...fields, [creationField]: time, updated_at: time };
-    batch.set(firestore.doc(path), data);
-  }
-
-  addDocument(`users/${uid}`, {
-    email,
-    zip,
-    lat,
-    lng,
-    summer_start: summer.start_date,
-    summer_end: summer.end_date,
-    child_ids: childIds,
-    deleted_child_ids: [],
+  const credentials = createCredentials();
+  const uid = await seedAccount(getAdminApp(), {
+    ...credentials,
+    location,
+    summer,
+    savedCamps: [...new Set([...savedCamps, ...assignments.map(({ camp }) => camp)])].reverse(),
+    children: children.map((child, index) => ({
+      ...child,
+      assignments: assignments
+        .filter(({ childIndex }) => childIndex === index)
+        .map(({ camp, session = camp.sessions[0]! }) => ({ camp, session })),
+    })),
   });
-  children.forEach((child, index) => addDocument(`children/${childIds[index]}`, child));
-  for (const camp of new Set([...savedCamps, ...assignments.map(({ camp }) => camp)])) {
-    const fields = { camp_id: camp.id, camp_name: camp.name };
-    addDocument(`saves/${getSaveId(uid, camp.id)}`, fields, 'saved_at');
-  }
-  for (const { childIndex, camp, session = camp.sessions[0]! } of assignments) {
-    const childId = childIds[childIndex]!;
-    addDocument(`assignments/${getAssignmentId(childId, camp.id, session.id)}`, {
-      child_id: childId,
-      camp_id: camp.id,
-      camp_name: camp.name,
-      session_id: session.id,
-      start_date: session.start_date,
-      end_date: session.end_date,
-    });
-  }
-  await batch.commit();
-  return { uid, email, password, childIds };
+  const profile = await getAdminFirestore().doc(`users/${uid}`).get();
+  return { uid, ...credentials, childIds: [...profile.get('child_ids')] };
 }
 
 /** Returns a user's documents in one collection by id, with timestamps as epoch milliseconds. */

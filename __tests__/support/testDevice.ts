@@ -5,12 +5,11 @@ import { setLogLevel } from 'firebase/firestore';
 import { createEmulatorServices } from '../../dev/emulators/createEmulatorServices';
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSettings';
 import { TEST_PORTS } from '../../dev/emulators/testPorts';
-import { createFakeClock } from '../../dev/fakes/fakeClock';
-import { createFakeConnectivity } from '../../dev/fakes/fakeConnectivity';
-import { createFakePush } from '../../dev/fakes/fakePush';
-import { createFakeAppleSignIn, createFakeGoogleSignIn } from '../../dev/fakes/fakeSignIn';
+import {
+  createFakeDeviceServices,
+  type FakeDeviceServices,
+} from '../../dev/fakes/fakeDeviceServices';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
-import { createRecordingBrowser, createRecordingShare } from '../../dev/fakes/recordingServices';
 import type { AppServices } from '../../src/services/appServices';
 import type { BackendServices, EmailCredentials } from '../../src/services/backendServices';
 import { createStore, type StoreHandle } from '../../src/store/createStore';
@@ -28,7 +27,6 @@ export interface TestDeviceOptions {
 }
 
 type Proxies = Record<'auth' | 'firestore' | 'functions', NetworkProxy>;
-type Fakes = ReturnType<typeof createFakes>;
 
 const WAIT_TIMEOUT_MS = 30_000;
 const AUTH_REQUEST_TIMEOUT_MS = 30_000;
@@ -49,34 +47,18 @@ afterEach(async () => {
   await Promise.all([...openDevices].map(device => device.dispose()));
 });
 
-function createFakes({ currentDate = '2026-03-01', MapView = () => null }: TestDeviceOptions) {
-  const createClaims = () => ({ sub: randomUUID(), email: `${randomUUID()}@example.com` });
-  return {
-    keyValueStorage: createMemoryStorage(),
-    secureStorage: createMemoryStorage(),
-    connectivity: createFakeConnectivity(),
-    appleSignIn: createFakeAppleSignIn(createClaims()),
-    googleSignIn: createFakeGoogleSignIn(createClaims()),
-    browser: createRecordingBrowser(),
-    share: createRecordingShare(),
-    clock: createFakeClock(currentDate),
-    push: createFakePush(),
-    MapView,
-  };
-}
-
 /**
  * One phone: device fakes, and real Firebase clients that reach the emulators through its own
  * proxies. Either pass `services` to `App`, or call `startStore` to run without a UI.
  */
 export class TestDevice {
   /** Replaced by `restart`. */
-  services: Fakes & BackendServices;
+  services: FakeDeviceServices & BackendServices;
   readonly appName = randomUUID();
   private readonly proxies: Proxies;
   private storeHandle: StoreHandle | null = null;
 
-  constructor(proxies: Proxies, fakes: Fakes) {
+  constructor(proxies: Proxies, fakes: FakeDeviceServices) {
     this.proxies = proxies;
     this.services = this.createServices(fakes);
   }
@@ -164,7 +146,7 @@ export class TestDevice {
     Object.values(this.proxies).forEach(proxy => proxy.close());
   }
 
-  private createServices(fakes: Fakes): Fakes & BackendServices {
+  private createServices(fakes: FakeDeviceServices): FakeDeviceServices & BackendServices {
     const { auth, firestore, functions } = this.proxies;
     const backendServices = createEmulatorServices({
       host: LOOPBACK_HOST,
@@ -182,13 +164,17 @@ export class TestDevice {
 }
 
 /** Creates a freshly installed phone, which lasts until the end of the current test. */
-export async function createTestDevice(options: TestDeviceOptions = {}): Promise<TestDevice> {
+export async function createTestDevice({
+  currentDate = '2026-03-01',
+  MapView,
+}: TestDeviceOptions = {}): Promise<TestDevice> {
   const proxies = {
     auth: await startNetworkProxy(TEST_PORTS.auth),
     firestore: await startNetworkProxy(TEST_PORTS.firestore),
     functions: await startNetworkProxy(TEST_PORTS.functions),
   };
-  const device = new TestDevice(proxies, createFakes(options));
+  const fakes = createFakeDeviceServices(currentDate);
+  const device = new TestDevice(proxies, { ...fakes, MapView: MapView ?? fakes.MapView });
   openDevices.add(device);
   return device;
 }

@@ -3,8 +3,10 @@ import { selectAssignments } from '../../../src/store/selectors/documentSelector
 import { campSeen } from '../../../src/store/slices/campsSlice';
 import type { RootState } from '../../../src/store/storeTypes';
 import { refreshSavedCamps } from '../../../src/store/thunks/campThunks';
+import { assignSession } from '../../../src/store/thunks/planThunks';
 import { handleAppForeground } from '../../../src/store/thunks/syncThunks';
 import { getAdminFirestore } from '../../support/adminClient';
+import { buildSession } from '../../support/campBuilders';
 import { writeCamps } from '../../support/seedCamps';
 import {
   buildFargoCamp,
@@ -12,6 +14,7 @@ import {
   silenceConsole,
   startOneDevice,
 } from '../../support/syncScenario';
+import { startSignedInDevice } from '../../support/testDevice';
 
 const firestore = getAdminFirestore();
 
@@ -20,9 +23,9 @@ silenceConsole('warn');
 async function startWithAssignedCamp() {
   const camp = buildFargoCamp({ name: 'Rocket Lab' });
   await writeCamps(firestore, [camp]);
-  const { device } = await startOneDevice({ assignments: [{ childIndex: 0, camp }] });
-  await device.waitUntil(state => selectCachedCamp(state, camp.id).status === 'loaded');
-  return { device, camp };
+  const scenario = await startOneDevice({ assignments: [{ childIndex: 0, camp }] });
+  await scenario.device.dispatch(refreshSavedCamps());
+  return { ...scenario, camp };
 }
 
 it('keeps the assignment of a withdrawn session, with its name and dates', async () => {
@@ -48,6 +51,18 @@ it('holds both the new and the assigned dates of a session whose dates changed',
 
   expect(device.select(selectCachedCamp, camp.id).camp.sessions).toEqual([movedSession]);
   expect(device.select(selectAssignments)).toMatchObject([{ start_date: '2026-07-06' }]);
+});
+
+it('reloads a camp when another phone assigns a session that the cached camp lacks', async () => {
+  const { account, benId, device, camp } = await startWithAssignedCamp();
+  const session = buildSession({ start_date: '2026-08-03', end_date: '2026-08-07' });
+  await writeCamps(firestore, [{ ...camp, sessions: [...camp.sessions, session] }]);
+  const otherDevice = await startSignedInDevice(account);
+
+  otherDevice.dispatch(assignSession({ childId: benId, camp, session }));
+  await device.waitUntil(state => selectCachedCamp(state, camp.id).camp.sessions.length > 1);
+
+  expect(device.select(selectCachedCamp, camp.id).camp.sessions[1]).toEqual(session);
 });
 
 it.each([

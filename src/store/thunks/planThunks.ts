@@ -1,8 +1,13 @@
 import type { Camp, Session } from '@sunweeks/domain/camp';
 import { getAssignmentId } from '@sunweeks/domain/userDocuments';
-import { selectDocuments, selectIsCampSaved, selectSave } from '../selectors/documentSelectors';
+import {
+  selectDocuments,
+  selectIsCampSaved,
+  selectSave,
+  selectSaves,
+} from '../selectors/documentSelectors';
 import { campSeen } from '../slices/campsSlice';
-import type { AppThunk } from '../storeTypes';
+import type { AppThunk, RootState } from '../storeTypes';
 import { enqueueWrite, listUpdateTimes } from './enqueueWrite';
 
 export interface SessionAssignment {
@@ -11,11 +16,23 @@ export interface SessionAssignment {
   session: Session;
 }
 
+/** Returns the times that a write of this save must follow. A new save must sort first. */
+function listKnownSaveTimes(state: RootState, campId: string): number[] {
+  const save = selectSave(state, campId);
+  const [newestSave] = selectSaves(state);
+  return [save?.updated_at ?? newestSave?.saved_at ?? 0];
+}
+
 export function saveCamp(camp: Camp): AppThunk {
   return (dispatch, getState) => {
     if (!selectIsCampSaved(getState(), camp.id)) {
       dispatch(campSeen(camp));
-      dispatch(enqueueWrite({ type: 'save_camp', camp_id: camp.id, camp_name: camp.name }));
+      dispatch(
+        enqueueWrite(
+          { type: 'save_camp', camp_id: camp.id, camp_name: camp.name },
+          listKnownSaveTimes(getState(), camp.id),
+        ),
+      );
     }
   };
 }
@@ -62,7 +79,7 @@ export function assignSession({ childId, camp, session }: SessionAssignment): Ap
             start_date: session.start_date,
             end_date: session.end_date,
           },
-          listUpdateTimes(selectSave(getState(), camp.id)),
+          listKnownSaveTimes(getState(), camp.id),
         ),
       );
     }
