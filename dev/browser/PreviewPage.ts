@@ -7,8 +7,15 @@ const ACTION_TIMEOUT_MS = 30_000;
 /** The first page load waits for Metro to build the bundle. */
 const NAVIGATION_TIMEOUT_MS = 300_000;
 
-/** Chromium and Firestore log these while the network is deliberately unavailable. */
-const NETWORK_ERROR_PATTERN = /^Failed to load resource|@firebase\/firestore/;
+/** Console errors that do not come from the app's code. */
+const IGNORED_ERROR_PATTERNS = [
+  // Chromium and Firestore, while the network is deliberately unavailable.
+  /^Failed to load resource/,
+  /Could not reach Cloud Firestore backend/,
+  // react-native-web, when it renders react-native-modal or react-native-dialog.
+  /^BackHandler is not supported on web/,
+  /^Accessing element\.ref was removed in React 19/,
+];
 
 export const DEVICE_PROFILES = {
   standard: { viewport: { width: 390, height: 844 }, textScale: 1 },
@@ -28,7 +35,7 @@ type Role = Parameters<Page['getByRole']>[0];
 
 /** The preview on the test ports, in a browser profile of its own. */
 export class PreviewPage {
-  /** Uncaught exceptions and console errors, other than network failures. */
+  /** Uncaught exceptions and the app's console errors. */
   readonly errorMessages: string[] = [];
   readonly page: Page;
   private readonly textScale: number;
@@ -40,7 +47,8 @@ export class PreviewPage {
     page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
     page.on('pageerror', error => this.errorMessages.push(error.stack ?? error.message));
     page.on('console', message => {
-      if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
+      const isIgnored = IGNORED_ERROR_PATTERNS.some(pattern => pattern.test(message.text()));
+      if (message.type() === 'error' && !isIgnored) {
         this.errorMessages.push(message.text());
       }
     });
