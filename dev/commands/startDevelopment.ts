@@ -31,8 +31,9 @@ async function startDevelopment(stopSignal: AbortSignal): Promise<void> {
 
 const stopController = new AbortController();
 stopController.signal.addEventListener('abort', () => console.log('\nStopping…'));
-process.on('SIGINT', () => stopController.abort());
-process.on('SIGTERM', () => stopController.abort());
+for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signalName, () => stopController.abort());
+}
 
 startDevelopment(stopController.signal).catch((error: Error) => {
   if (!stopController.signal.aborted) {

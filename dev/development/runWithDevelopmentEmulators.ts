@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { Readable, Writable } from 'node:stream';
 import { EMULATOR_PROJECT_ID } from '../emulators/emulatorSettings';
 import { FIREBASE_CLI_ENVIRONMENT } from '../emulators/firebaseCliEnvironment';
 import { PROJECT_DIRECTORY } from '../projectPaths';
@@ -10,6 +11,12 @@ import { PROJECT_DIRECTORY } from '../projectPaths';
 // The CLI locates the emulators to export through a file in TMPDIR that is named after the project
 // id. In a shared TMPDIR, that file could point to the emulators of a concurrent `npm test`.
 const TEMPORARY_DIRECTORY = path.join(tmpdir(), 'sunweeks-dev');
+
+/** Discards the write errors of a closed terminal, which would crash the CLI before its export. */
+function forwardOutput(source: Readable, destination: Writable): void {
+  source.on('data', chunk => destination.write(chunk));
+  destination.on('error', () => {});
+}
 
 /**
  * Runs `command` while the emulators listen on their default ports. Aborting `stopSignal` closes
@@ -34,12 +41,13 @@ export async function runWithDevelopmentEmulators(
     {
       cwd: PROJECT_DIRECTORY,
       env: { ...process.env, ...FIREBASE_CLI_ENVIRONMENT, TMPDIR: TEMPORARY_DIRECTORY },
-      stdio: ['pipe', 'inherit', 'inherit'],
       // Ctrl-C must not reach the CLI: it would start one shutdown for the signal and another for
       // the command's exit, and either can stop the emulators during the other's export.
       detached: true,
     },
   );
+  forwardOutput(firebaseProcess.stdout, process.stdout);
+  forwardOutput(firebaseProcess.stderr, process.stderr);
   stopSignal.addEventListener('abort', () => firebaseProcess.stdin.destroy());
   const [exitCode] = await once(firebaseProcess, 'exit');
   if (exitCode !== 0) {
