@@ -95,18 +95,24 @@ function listMetroZipLocations(zipLocations: ZipLocation[], centerZip: string): 
     .map(({ location }) => location);
 }
 
+const ALL_ZIP_LOCATIONS = listZipLocations();
+
+const DEFAULT_METRO_REGIONS: Region[] = METRO_AREAS.map(([centerZip, campCount]) => ({
+  campCount,
+  isMetroArea: true,
+  zipLocations: listMetroZipLocations(ALL_ZIP_LOCATIONS, centerZip),
+}));
+
 /** Divides `campCount` among the metro areas and one region that covers the whole country. */
 export function listRegions(campCount: number): Region[] {
-  const zipLocations = listZipLocations();
-  const metroRegions = METRO_AREAS.map(([centerZip, defaultCampCount]) => ({
-    campCount: Math.floor((defaultCampCount * campCount) / DEFAULT_CAMP_COUNT),
-    isMetroArea: true,
-    zipLocations: listMetroZipLocations(zipLocations, centerZip),
+  const metroRegions = DEFAULT_METRO_REGIONS.map(region => ({
+    ...region,
+    campCount: Math.floor((region.campCount * campCount) / DEFAULT_CAMP_COUNT),
   }));
   const metroCampCount = metroRegions.reduce((sum, region) => sum + region.campCount, 0);
   return [
     ...metroRegions,
-    { campCount: campCount - metroCampCount, isMetroArea: false, zipLocations },
+    { campCount: campCount - metroCampCount, isMetroArea: false, zipLocations: ALL_ZIP_LOCATIONS },
   ];
 }
 
