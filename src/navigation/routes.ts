@@ -19,12 +19,18 @@ export type TabParams = {
 
 export type StackParams = {
   Welcome: undefined;
+  EmailSignIn: undefined;
+  PasswordReset: { email: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CampDetail: { campId: string } & PlanningParams;
   ChildForm: { childId: string } | undefined;
   /** With `camp`, the form reports a problem with that camp. */
   Feedback: { kind: FeedbackKind; camp?: { id: string; name: string } };
+  ZipForm: undefined;
+  SummerForm: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<RouteName extends keyof StackParams> = StackScreenProps<

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressControl, renderApp } from './renderApp';
+import { createTestDevice } from './testDevice';
+
+/** Renders the app on a freshly installed device, and waits for Welcome. */
+export async function renderSignedOutApp() {
+  const device = await createTestDevice();
+  renderApp(device);
+  await findHeading('Sunweeks');
+  return device;
+}
+
+export function findHeading(name: string | RegExp) {
+  return screen.findByRole('heading', { name });
+}
+
+/** Waits until a dialog or a sheet with this title has closed. */
+export async function waitForHeadingRemoval(name: string | RegExp) {
+  await waitFor(() => expect(screen.queryAllByRole('heading', { name }).length).toBe(0));
+}
+
+/** Opens a `PickerField`, turns its iOS wheel to `optionLabel` and closes it. */
+export async function selectOption(fieldLabel: string, optionLabel: string) {
+  await pressControl(fieldLabel);
+  const wheel = screen.getAllByLabelText(fieldLabel).find(element => element.props.items);
+  const newIndex = wheel.props.items.findIndex(item => item.label === optionLabel);
+  if (newIndex === -1) {
+    throw new Error(`The picker "${fieldLabel}" has no option "${optionLabel}"`);
+  }
+  await act(async () => fireEvent(wheel, 'change', { nativeEvent: { newIndex } }));
+  await pressControl('Done');
+  await waitForHeadingRemoval(fieldLabel);
+}
+
+/** Starts from Welcome. `mode` is the label of both the segment and the submit button. */
+export async function submitEmailForm(
+  { email, password }: { email: string; password: string },
+  mode: 'Sign in' | 'Create account' = 'Sign in',
+) {
+  await pressControl('Continue with email');
+  await pressControl(mode, 'radio');
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl(mode);
+}
