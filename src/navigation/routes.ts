@@ -23,7 +23,7 @@ export type StackParams = {
   PasswordReset: { email: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  CampDetail: { campId: string } & PlanningParams;
+  CampDetail: { campId: string; sessionId?: string } & PlanningParams;
   ChildForm: { childId: string } | undefined;
   /** With `camp`, the form reports a problem with that camp. */
   Feedback: { kind: FeedbackKind; camp?: { id: string; name: string } };
