@@ -26,6 +26,7 @@ export function buildBundle(platform: string, bundlePath: string): BundleContent
     `--entry-file=${RELEASE_ENTRY_FILE}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${bundlePath}.assets`,
   ]);
   const sourceMap = sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
   return { sizeBytes: statSync(bundlePath).size, sourcePaths: sourceMap.sources };
