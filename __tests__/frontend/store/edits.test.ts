@@ -1,6 +1,7 @@
 import { selectCachedCamp } from '../../../src/store/selectors/campSelectors';
 import {
   selectAssignments,
+  selectCampAssignments,
   selectChildren,
   selectPendingWrites,
   selectPlannedSummer,
@@ -49,6 +50,7 @@ describe('saving a camp', () => {
     ['the planned summer', selectPlannedSummer],
     ['the children', selectChildren],
     ['the assignments', selectAssignments],
+    ["another camp's assignments", state => selectCampAssignments(state, 'clay')],
     ['another cached camp', state => selectCachedCamp(state, 'clay')],
   ])('keeps the identity of %s', (_, selector) => {
     const expectedValue = device.select(selector);

@@ -1,4 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
+import { getApp } from 'firebase/app';
+import { disableNetwork, getFirestore } from 'firebase/firestore';
 import { getSaveId } from '@sunweeks/domain/userDocuments';
 import {
   selectPendingWriteCount,
@@ -111,6 +113,16 @@ describe('an unreachable write', () => {
 
     const saves = await readServerCollection('saves', uid);
     expect(listFieldValues(saves, 'camp_name')).toEqual(['Next']);
+  });
+
+  it('reopens a connection that Firestore does not reopen by itself', async () => {
+    const { uid, device } = await startOneDevice();
+    await disableNetwork(getFirestore(getApp(device.appName)));
+
+    device.dispatch(saveCamp(nextCamp));
+    const server = await synchronizeDevices(uid, device);
+
+    expect(listFieldValues(server.saves, 'camp_name')).toEqual(['Next']);
   });
 });
 

@@ -22,6 +22,11 @@ export function selectIsServerUnreachable(state: RootState): boolean {
   return !selectIsOnline(state) || state.syncStatus.hasListenerFailure;
 }
 
+export function selectIsConnectionStalled(state: RootState): boolean {
+  const { hasListenerFailure, failureReason } = state.syncStatus;
+  return selectIsOnline(state) && (hasListenerFailure || failureReason === 'unreachable');
+}
+
 /** Cached documents count as loaded, so `failed` means that there is nothing complete to show. */
 export function selectDocumentsStatus(state: RootState): DocumentsStatus {
   if (state.documents.loadedCollections.length === USER_COLLECTIONS.length) {

@@ -1,4 +1,4 @@
-const INITIAL_DELAY_MS = 500;
+const DEFAULT_INITIAL_DELAY_MS = 500;
 const MAX_DELAY_MS = 60_000;
 
 export interface BackoffTimer {
@@ -9,9 +9,12 @@ export interface BackoffTimer {
   reset(): void;
 }
 
-export function createBackoffTimer(callback: () => void): BackoffTimer {
+export function createBackoffTimer(
+  callback: () => void,
+  initialDelayMs = DEFAULT_INITIAL_DELAY_MS,
+): BackoffTimer {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let delayMs = INITIAL_DELAY_MS;
+  let delayMs = initialDelayMs;
 
   function cancelTimer(): void {
     clearTimeout(timer);
@@ -30,7 +33,7 @@ export function createBackoffTimer(callback: () => void): BackoffTimer {
     isScheduled: () => timer !== undefined,
     reset() {
       cancelTimer();
-      delayMs = INITIAL_DELAY_MS;
+      delayMs = initialDelayMs;
     },
   };
 }

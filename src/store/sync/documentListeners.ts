@@ -7,7 +7,7 @@ import { createBackoffTimer } from './backoffTimer';
 import type { SyncContext, SyncTask } from './syncContext';
 
 /** After this long without a first snapshot, the failure is shown. The listeners keep trying. */
-const FIRST_SNAPSHOT_TIMEOUT_MS = 15_000;
+const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 
 interface ListenerOptions {
   userId: string;

@@ -10,6 +10,7 @@ import { queueCleared } from '../slices/queueSlice';
 import { sessionEnded, sessionStarted } from '../slices/sessionActions';
 import { retryStarted } from '../slices/syncStatusSlice';
 import type { RootState, SyncEngine } from '../storeTypes';
+import { logFailure } from './logFailure';
 import { observeStore, waitForState } from './observeStore';
 import type { SyncContext, SyncTask } from './syncContext';
 import { startUserSession } from './userSession';
@@ -20,10 +21,6 @@ function isQueueEmptyOrBlocked(state: RootState): boolean {
     !selectIsOnline(state) ||
     selectSyncFailure(state)?.canDiscard === true
   );
-}
-
-function logFailure(operationName: string, operation: Promise<void> | undefined): void {
-  operation?.catch(error => console.warn(`${operationName} failed`, error));
 }
 
 export function createSyncEngine(context: SyncContext): SyncEngine {
@@ -64,33 +61,21 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   function handleConnectivityChange(isOnline: boolean): void {
     const wasOnline = selectIsOnline(store.getState());
-    if (isOnline && !wasOnline) {
-      // Before the dispatch, so that the reads it triggers use the new connection.
-      reconnect();
+    if (isOnline && !wasOnline && session !== null) {
+      // Before the dispatch, so that the reads that it triggers use the new connection.
+      logFailure('userData.reconnect', services.userData.reconnect());
+      store.dispatch(retryStarted());
       store.dispatch(connectivityChanged(true));
-      retrySession();
+      session.retry();
     } else {
       store.dispatch(connectivityChanged(isOnline));
     }
   }
 
-  function reconnect(): void {
-    if (session !== null) {
-      logFailure('userData.reconnect', services.userData.reconnect());
-    }
-  }
-
-  function retrySession(): void {
-    store.dispatch(retryStarted());
-    session?.retry();
-  }
-
   function retry(): void {
-    const { hasListenerFailure, failureReason } = store.getState().syncStatus;
-    if (hasListenerFailure || failureReason === 'unreachable') {
-      reconnect();
-    }
-    retrySession();
+    // In this order, because the watchdog reconnects only while a failure is recorded.
+    session?.retry();
+    store.dispatch(retryStarted());
   }
 
   /** Clears the device first, because `auth.signOut` waits for Auth to finish starting. */

@@ -1,9 +1,10 @@
+import { startConnectionWatchdog } from './connectionWatchdog';
 import { startDocumentListeners } from './documentListeners';
 import { startSavedCampLoader } from './savedCampLoader';
 import type { SyncContext, SyncTask } from './syncContext';
 import { startWriteReplay } from './writeReplay';
 
-/** Starts the listeners, the replay and the loading of saved camps for a signed-in user. */
+/** Starts every background task of a signed-in user. */
 export function startUserSession(
   context: SyncContext,
   userId: string,
@@ -29,7 +30,12 @@ export function startUserSession(
     // If the check fails, the next refusal repeats it.
     onRefused: () => checkAccountDeletion().catch(() => false),
   });
-  const tasks = [listeners, replay, startSavedCampLoader(context)];
+  const tasks = [
+    startConnectionWatchdog(context),
+    listeners,
+    replay,
+    startSavedCampLoader(context),
+  ];
 
   return {
     retry: () => tasks.forEach(task => task.retry()),
