@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { hashCamp } from '../../../server/src/import/writing/campContent';
 import { listAffectedCellIds } from '../../../server/src/search/listAffectedCellIds';
 import { getAdminFirestore } from '../../support/adminClient';
 import { callFunction, createSignedInUser } from '../../support/callableClient';
@@ -95,13 +96,20 @@ describe('updateSearchIndex', () => {
 });
 
 describe('listAffectedCellIds', () => {
-  const importedCamp = { lat: 40.7, lng: -74, import_run_id: 'run-2' };
+  const content = { name: 'Imported', lat: 40.7, lng: -74 };
+  const importedCamp = { ...content, import_run_id: 'run-2', import_hash: hashCamp(content) };
 
   it.each([
     ['creates', undefined],
     ['updates', { ...importedCamp, import_run_id: 'run-1' }],
   ])('returns no cell when an import %s a camp', (_description, before) => {
     expect(listAffectedCellIds({ before, after: importedCamp })).toEqual([]);
+  });
+
+  it('returns the cell of a camp created from an edited copy of an imported camp', () => {
+    const after = { ...importedCamp, name: 'Copy' };
+
+    expect(listAffectedCellIds({ before: undefined, after })).toEqual(['dr5']);
   });
 
   it('returns one cell for a move inside it', () => {

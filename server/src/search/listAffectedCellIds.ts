@@ -1,6 +1,7 @@
 import { latitudeSchema, longitudeSchema } from '@sunweeks/domain/distance';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { isUnedited } from '../import/writing/campContent';
 import { getCellId, type CellId } from './cells';
 
 const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
@@ -12,7 +13,12 @@ export interface CampWrite {
 }
 
 function isImportWrite({ before, after }: CampWrite): boolean {
-  return Boolean(after?.import_run_id) && after?.import_run_id !== before?.import_run_id;
+  if (!after?.import_run_id || after.import_run_id === before?.import_run_id) {
+    return false;
+  }
+  // A camp that a curator creates from a copy of an imported one has that camp's import fields.
+  const isEditedCopy = after.import_hash !== undefined && !isUnedited(after);
+  return !isEditedCopy;
 }
 
 /** Returns the cells to rebuild after a write: none for an import, which ends by reindexing. */
