@@ -99,6 +99,9 @@ describe('the retry with typos', () => {
     ['an extra letter', 'socccer', 'Soccer Stars'],
     ['a wrong letter', 'soccar', 'Soccer Stars'],
     ['transposed letters', 'scocer', 'Soccer Stars'],
+    ['transposed letters in a term of three letters', 'atr', 'Art Studio'],
+    ['a missing letter in a term of four letters', 'dnce', 'Dance Days'],
+    ['a typo in a term of 24 letters', `${'a'.repeat(23)}b`, 'a'.repeat(24)],
     ['a typo in a prefix', 'gimnas', 'Gymnastics'],
     ['one typo in each term', 'socer satrs', 'Soccer Stars'],
     ['a typo beside a term with symbols', 'c++ programing', 'C++ Programming'],
@@ -112,7 +115,7 @@ describe('the retry with typos', () => {
     ['a wrong first letter', 'jockey', 'Hockey Stars'],
     ['a wrong letter in a term of four letters', 'golf', 'Gold Rush'],
     ['a wrong digit', '20261', 'Route 20271'],
-    ['a term of 100 letters', 'ab'.repeat(50), 'Abacus'],
+    ['a typo in a term of 25 letters', `${'a'.repeat(24)}b`, 'a'.repeat(25)],
   ])('does not match %s', async (_description, keyword, name) => {
     expect(await getMatchKind(keyword, name)).toBe('none');
   });

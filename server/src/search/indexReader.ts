@@ -6,7 +6,7 @@ import { getCellShardsQuery, getIndexVersionReference } from './indexDocuments';
 import { parseShards, type ParsedCell, type ShardData } from './shards';
 
 /** Measured as JSON. Parsed camps and their keyword text occupy less than twice as much heap. */
-const DEFAULT_MAX_CACHE_BYTES = 128 * 1024 * 1024;
+const DEFAULT_MAX_CACHE_BYTES = 96 * 1024 * 1024;
 
 /** Added to the size of each entry, so that the number of empty cells is bounded too. */
 const CACHE_ENTRY_OVERHEAD_BYTES = 1024;

@@ -6,6 +6,9 @@ import { isUnspacedTerm, listKeywordTerms, listSearchableWords } from './words';
 /** uFuzzy treats an underscore as a word boundary in any script, and a space only in ASCII text. */
 const WORD_SEPARATOR = '_';
 
+/** uFuzzy's regular expression grows with the square of the term's length. */
+const MAX_FUZZY_TERM_LENGTH = 24;
+
 const typoMatcher = new uFuzzy({
   // One substitution, transposition, insertion or deletion a term.
   intraMode: 1,
@@ -22,7 +25,8 @@ const searchTextByCamp = new WeakMap<Camp, string>();
 
 export interface KeywordResult {
   matches: NearbyCamp[];
-  isFuzzyMatch: boolean;
+  /** True when no camp matched exactly, so `matches` allows typos. */
+  isFuzzy: boolean;
 }
 
 /** Returns the camp's words, each preceded by `WORD_SEPARATOR`. */
@@ -41,9 +45,14 @@ function filterByExactTerm(candidates: NearbyCamp[], term: string): NearbyCamp[]
   return candidates.filter(candidate => getSearchText(candidate).includes(substring));
 }
 
-function filterByFuzzyTerm(candidates: NearbyCamp[], term: string): NearbyCamp[] {
+function canHaveTypo(term: string): boolean {
   // uFuzzy puts a term in a regular expression unescaped, so it gets only terms that it keeps whole.
-  if (typoMatcher.split(term)[0] !== term || isUnspacedTerm(term)) {
+  const isKeptWhole = typoMatcher.split(term)[0] === term;
+  return isKeptWhole && term.length <= MAX_FUZZY_TERM_LENGTH && !isUnspacedTerm(term);
+}
+
+function filterByFuzzyTerm(candidates: NearbyCamp[], term: string): NearbyCamp[] {
+  if (!canHaveTypo(term)) {
     return filterByExactTerm(candidates, term);
   }
   const matchIndexes = new Set(typoMatcher.filter(candidates.map(getSearchText), term));
@@ -59,8 +68,7 @@ export function matchKeyword(nearbyCamps: NearbyCamp[], keyword: string): Keywor
   const terms = listKeywordTerms(keyword);
   const exactMatches = terms.reduce(filterByExactTerm, nearbyCamps);
   if (exactMatches.length > 0) {
-    return { matches: exactMatches, isFuzzyMatch: false };
+    return { matches: exactMatches, isFuzzy: false };
   }
-  const fuzzyMatches = terms.reduce(filterByFuzzyTerm, nearbyCamps);
-  return { matches: fuzzyMatches, isFuzzyMatch: fuzzyMatches.length > 0 };
+  return { matches: terms.reduce(filterByFuzzyTerm, nearbyCamps), isFuzzy: true };
 }

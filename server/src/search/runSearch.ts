@@ -9,8 +9,8 @@ import {
   type SearchResultCamp,
 } from '@sunweeks/domain/search';
 import { applyCampFilters, listCampFilters } from './campFilters';
+import { countMatchesAtWiderDistances, countMatchesWithoutEachFilter } from './filterRelaxations';
 import type { LoadCellCamps } from './indexReader';
-import { listFilterRelaxations } from './listFilterRelaxations';
 import { matchKeyword } from './matchKeyword';
 import { compareNearbyCamps, loadNearbyCamps, type NearbyCamp } from './nearbyCamps';
 
@@ -45,13 +45,16 @@ export async function runSearch(
     camps: pageMatches.map(match => toResultCamp(match, request.child_ages ?? [])),
     total_count: matches.length,
     has_more: matches.length > pageEndIndex,
-    is_fuzzy_match: keywordResult.isFuzzyMatch && matches.length > 0,
+    is_fuzzy_match: keywordResult.isFuzzy && matches.length > 0,
   };
   if (request.include_pins) {
     response.pins = matches.slice(0, MAX_PIN_COUNT).map(toPin);
   }
   if (matches.length === 0) {
-    response.filter_relaxations = await listFilterRelaxations(loadCellCamps, request);
+    response.filter_relaxations = [
+      ...(await countMatchesAtWiderDistances(loadCellCamps, request)),
+      ...countMatchesWithoutEachFilter(request, nearbyCamps, keywordResult.matches),
+    ].filter(relaxation => relaxation.total_count > 0);
   }
   return response;
 }
