@@ -5,6 +5,7 @@ import { quote } from 'shell-quote';
 import { buildFunctions } from '../../server/scripts/buildFunctions';
 import { BUILD_DIRECTORY, PROJECT_DIRECTORY } from '../projectPaths';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from './emulatorSettings';
+import { FIREBASE_CLI_ENVIRONMENT } from './firebaseCliEnvironment';
 import { TEST_BASE_PORT, TEST_PORTS } from './testPorts';
 import { writeLocalSecrets } from './writeLocalSecrets';
 
@@ -12,12 +13,14 @@ export interface TestEmulatorOptions {
   emulatorNames?: ('auth' | 'firestore' | 'functions')[];
   /** Further arguments for `firebase emulators:exec`, such as `--import`. */
   firebaseArguments?: string[];
+  /** The module whose exports the Functions emulator serves. The default is the deployed one. */
+  functionsEntryPoint?: string;
 }
 
 const CONFIG_DIRECTORY = path.join(BUILD_DIRECTORY, `emulators-${TEST_BASE_PORT}`);
 
 /** Writes a Firebase project on the test ports and returns the path of its firebase.json. */
-async function writeTestProject(): Promise<string> {
+async function writeTestProject(functionsEntryPoint?: string): Promise<string> {
   const host = LOOPBACK_HOST;
   const config = {
     firestore: { rules: 'firestore.rules' },
@@ -42,7 +45,7 @@ async function writeTestProject(): Promise<string> {
     path.join(PROJECT_DIRECTORY, 'firestore.rules'),
     path.join(CONFIG_DIRECTORY, 'firestore.rules'),
   );
-  await buildFunctions(path.join(CONFIG_DIRECTORY, 'functions'));
+  await buildFunctions(path.join(CONFIG_DIRECTORY, 'functions'), functionsEntryPoint);
   await writeLocalSecrets(path.join(CONFIG_DIRECTORY, 'functions'));
   return configPath;
 }
@@ -53,9 +56,10 @@ export async function runWithTestEmulators(
   {
     emulatorNames = ['auth', 'firestore', 'functions'],
     firebaseArguments = [],
+    functionsEntryPoint,
   }: TestEmulatorOptions = {},
 ): Promise<number> {
-  const configPath = await writeTestProject();
+  const configPath = await writeTestProject(functionsEntryPoint);
   const { status, error } = spawnSync(
     'firebase',
     [
@@ -70,14 +74,7 @@ export async function runWithTestEmulators(
     {
       cwd: PROJECT_DIRECTORY,
       stdio: 'inherit',
-      env: {
-        ...process.env,
-        // Stops the Admin SDK from probing for a cloud metadata server.
-        METADATA_SERVER_DETECTION: 'none',
-        NO_UPDATE_NOTIFIER: '1',
-        // Seconds. The default of 10 is too short for a busy 2-core machine.
-        FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-      },
+      env: { ...process.env, ...FIREBASE_CLI_ENVIRONMENT },
     },
   );
   if (error) {

@@ -7,9 +7,12 @@ import serverPackage from '../package.json';
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions', 'zipcodes'] as const;
 
 /** Writes a deployable Cloud Functions package to `outputDirectory`. */
-export async function buildFunctions(outputDirectory: string): Promise<void> {
+export async function buildFunctions(
+  outputDirectory: string,
+  entryPoint = path.join(__dirname, '../src/index.ts'),
+): Promise<void> {
   await build({
-    entryPoints: [path.join(__dirname, '../src/index.ts')],
+    entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, 'index.js'),
     bundle: true,
     platform: 'node',
