@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
 import { getDistanceMiles } from '@sunweeks/domain/distance';
 import { initializeApp, type App } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -6,7 +7,7 @@ import pMap from 'p-map';
 import { launchChromium } from '../browser/launchChromium';
 import { startPreviewServer } from '../browser/startPreviewServer';
 import { generateFictionalCatalog } from '../catalog/generateFictionalCatalog';
-import { EMULATOR_PROJECT_ID } from '../emulators/emulatorSettings';
+import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../emulators/emulatorSettings';
 import { TEST_PORTS } from '../emulators/testPorts';
 import { seedCatalog } from '../seed/seedCatalog';
 import { buildTestAccountSeed } from '../seed/testLogin';
@@ -35,10 +36,8 @@ async function seedScreenshotCatalog(adminApp: App, scenarios: Scenario[]): Prom
     MINIMAL_CAMP,
     ...scenarios.flatMap(scenario => scenario.camps ?? []),
   ];
-  // An import_run_id makes each camp's trigger return early.
-  await seedCatalog(
-    getFirestore(adminApp),
-    camps.map(camp => ({ ...camp, import_run_id: 'screenshots' })),
+  await withFunctionTriggersDisabled({ host: LOOPBACK_HOST, port: TEST_PORTS.hub }, () =>
+    seedCatalog(getFirestore(adminApp), camps),
   );
 }
 

@@ -48,7 +48,13 @@ export function Chip({
       >
         {avatar}
         {icon !== undefined && <Icon name={icon} size={17} color={color} />}
-        <AppText variant="control" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="control"
+          color={color}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon !== undefined && <Icon name={trailingIcon} size={17} color={color} />}

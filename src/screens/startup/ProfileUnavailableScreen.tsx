@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FormLayout } from '../../components/common/FormLayout';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { signOut } from '../../store/thunks/authThunks';
+import { useSignOut } from '../../hooks/useSignOut';
 import { retrySync } from '../../store/thunks/syncThunks';
 
 export function ProfileUnavailableScreen(): ReactElement {
   const dispatch = useAppDispatch();
+  const { requestSignOut } = useSignOut();
   return (
     <FormLayout>
       <EmptyState
@@ -16,7 +17,7 @@ export function ProfileUnavailableScreen(): ReactElement {
         message="Check your connection and try again."
         actions={[
           { label: 'Try again', onPress: () => dispatch(retrySync()) },
-          { label: 'Sign out', onPress: () => dispatch(signOut()) },
+          { label: 'Sign out', onPress: requestSignOut },
         ]}
       />
     </FormLayout>
