@@ -43,7 +43,8 @@ export async function setDeviceOnline(device: TestDevice, isOnline: boolean) {
 /** Waits for an enabled control with this accessible name, then presses it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // The handler's own promise is not awaited: it may be waiting for a confirmation.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function fillField(label: string, text: string) {
