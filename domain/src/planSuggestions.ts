@@ -1,12 +1,15 @@
 import { getAgeInYear, getAgeMatch } from './ages';
 import { doRangesOverlap, getCalendarYear, type DateRange } from './calendarDate';
 import type { Camp, Session } from './camp';
-import { classifyConflict, getConflictSeverity, type ConflictSeverity } from './conflicts';
-import type { ChildPlan, PlanEntry } from './plan';
+import { getConflictSeverity, type ConflictSeverity } from './conflicts';
+import type { ChildPlan } from './plan';
+import type { ResolvedAssignment } from './resolvedAssignment';
+import { getSessionFit } from './sessionFit';
 import { doesCoverWeek } from './weekCoverage';
+import { listWeeks } from './weeks';
 
 export interface SuggestionConflict {
-  entry: PlanEntry;
+  assignment: ResolvedAssignment;
   severity: ConflictSeverity;
 }
 
@@ -18,12 +21,20 @@ export interface SessionSuggestion {
   conflicts: SuggestionConflict[];
 }
 
-function listConflicts(camp: Camp, session: Session, plan: ChildPlan): SuggestionConflict[] {
-  const scheduledSession = { ...session, format: camp.format };
-  return [...plan.entries, ...plan.outsideEntries].flatMap(entry => {
-    const kind = entry.isWithdrawn ? null : classifyConflict(scheduledSession, entry);
-    const severity = kind && getConflictSeverity([kind]);
-    return severity === null ? [] : { entry, severity };
+function listConflicts(
+  camp: Camp,
+  session: Session,
+  plan: ChildPlan,
+  week: DateRange,
+): SuggestionConflict[] {
+  const sessionWeeks = listWeeks(session);
+  // Only an entry in one of these weeks can conflict, and classifying all of them is slow.
+  const entries = [...plan.entries, ...plan.outsideEntries].filter(entry =>
+    sessionWeeks.some(sessionWeek => doRangesOverlap(entry, sessionWeek)),
+  );
+  return getSessionFit(camp, session, entries, week).conflicts.flatMap(({ kind, assignment }) => {
+    const severity = getConflictSeverity([kind]);
+    return severity === null ? [] : { assignment, severity };
   });
 }
 
@@ -53,7 +64,7 @@ export function listSessionSuggestions(
         if (ageMatch === 'none') {
           return [];
         }
-        const conflicts = listConflicts(camp, session, plan);
+        const conflicts = listConflicts(camp, session, plan, week);
         return { camp, session, isAgeApproximate: ageMatch === 'approximate', conflicts };
       }),
   );

@@ -42,7 +42,12 @@ export function AssignmentBlock({
 
   function openCampDetail(): void {
     const [weekStart = getWeekStart(entry.start_date)] = listCoveredWeekStarts(entry);
-    navigation.navigate('CampDetail', { campId: entry.camp_id, childId: child.id, weekStart });
+    navigation.navigate('CampDetail', {
+      campId: entry.camp_id,
+      sessionId: entry.session_id,
+      childId: child.id,
+      weekStart,
+    });
   }
 
   const { dateText, scheduleTexts, marks } = describeEntry(entry);

@@ -53,7 +53,10 @@ export function ChildColumn({
     <View style={{ width }}>
       {positionedItems.map(({ item, top, bottom, indent }) => (
         // With `height` instead of `minHeight`, Yoga would truncate the text before measuring it.
-        <View key={item.key} style={[styles.frame, { top, left: indent, minHeight: bottom - top }]}>
+        <View
+          key={item.key}
+          style={[styles.frame, { top, left: indent, right: indent, minHeight: bottom - top }]}
+        >
           <ColumnItem item={item} isNested={indent > 0} {...itemProps} />
         </View>
       ))}
@@ -62,6 +65,6 @@ export function ChildColumn({
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', right: 0 },
+  frame: { position: 'absolute' },
   block: { flexGrow: 1 },
 });

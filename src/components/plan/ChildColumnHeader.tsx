@@ -6,6 +6,9 @@ import { colors, spacing } from '../../theme';
 import { ChildAvatar } from '../child/ChildAvatar';
 import { AppText } from '../common/AppText';
 
+/** A longer name wraps, so it is set in a smaller type. */
+const MAX_SHORT_NAME_LENGTH = 11;
+
 interface ChildColumnHeaderProps {
   plan: ChildPlan;
   width: number;
@@ -22,7 +25,10 @@ export function ChildColumnHeader({ plan, width }: ChildColumnHeaderProps): Reac
     >
       <ChildAvatar child={child} />
       <View style={styles.texts}>
-        <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant={child.first_name.length > MAX_SHORT_NAME_LENGTH ? 'tag' : 'cardTitle'}
+          style={styles.name}
+        >
           {child.first_name}
         </AppText>
         <AppText variant="metadata" color={colors.secondaryText}>

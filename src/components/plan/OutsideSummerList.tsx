@@ -24,7 +24,7 @@ export const OutsideSummerList = memo(function OutsideSummerList({
           Outside your summer
         </AppText>
         <AppText variant="metadata" color={colors.secondaryText}>
-          Not counted in the cost. You can change your summer in Settings.
+          These aren't counted in the cost estimate.
         </AppText>
       </View>
       {listedPlans.map(({ child, outsideEntries }) => (

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAgeRange } from '@sunweeks/domain/ages';
 import type { DateRange } from '@sunweeks/domain/calendarDate';
@@ -13,7 +13,7 @@ import { CampCover } from '../camp/CampCover';
 import { FORMAT_PRESENTATIONS } from '../camp/campPresentation';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Tag, TagList } from '../common/Tag';
+import { Tag, TagList, type TagProps } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { MARK_PRESENTATIONS } from './markPresentation';
 
@@ -28,7 +28,7 @@ interface SuggestionRowProps {
 function listWarningTags(
   { camp, session, isAgeApproximate, conflicts }: SessionSuggestion,
   week: DateRange,
-): ComponentProps<typeof Tag>[] {
+): TagProps[] {
   const partialWeekText = formatPartialWeek(session, week);
   const ageText = `${formatAgeRange(camp)}, approx.`;
   return [
@@ -36,8 +36,8 @@ function listWarningTags(
       ? []
       : [{ label: partialWeekText, colorPair: statusColors.neutral }]),
     ...(isAgeApproximate ? [{ label: ageText, colorPair: statusColors.warning }] : []),
-    ...conflicts.map(({ entry, severity }) => ({
-      label: `${CONFLICT_PREFIXES[severity]} ${entry.camp_name}, ${formatDateRange(entry)}`,
+    ...conflicts.map(({ assignment, severity }) => ({
+      label: `${CONFLICT_PREFIXES[severity]} ${assignment.camp_name}, ${formatDateRange(assignment)}`,
       ...MARK_PRESENTATIONS[severity],
     })),
   ];
@@ -51,10 +51,15 @@ export function SuggestionRow({ suggestion, week, onPress }: SuggestionRowProps)
     camp.format === 'overnight'
       ? FORMAT_PRESENTATIONS.overnight.label
       : formatHoursText(session.hours_text),
-    summarizePrices([session]) ?? session.price_text?.trim().replace(/\s*\n\s*/g, ', '),
   ];
+  const priceText = summarizePrices([session]) ?? session.price_text?.trim() ?? '';
   const tags = listWarningTags(suggestion, week);
-  const labelTexts = [`Assign ${camp.name}`, ...detailTexts, ...tags.map(tag => tag.label)];
+  const labelTexts = [
+    `Assign ${camp.name}`,
+    ...detailTexts,
+    priceText,
+    ...tags.map(tag => tag.label),
+  ];
   return (
     <Touchable label={labelTexts.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
       <View style={styles.row}>
@@ -64,6 +69,7 @@ export function SuggestionRow({ suggestion, week, onPress }: SuggestionRowProps)
           <AppText variant="metadata" color={colors.secondaryText}>
             {joinMetadata(detailTexts)}
           </AppText>
+          {priceText !== '' && <AppText variant="label">{priceText}</AppText>}
         </View>
         <Icon name="plus-circle" size={28} color={colors.primary} />
       </View>
@@ -87,6 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  cover: { width: 52, height: 52, borderRadius: radii.cell },
-  texts: { flex: 1, gap: 2 },
+  cover: { width: 56, height: 56, borderRadius: radii.cell },
+  texts: { flex: 1 },
 });

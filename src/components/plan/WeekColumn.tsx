@@ -7,9 +7,9 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCurrentDate } from '../../store/selectors/deviceSelectors';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
-import { GRID_GAP, MIN_WEEK_COLUMN_WIDTH } from './gridLayout';
+import { GRID_GAP, MIN_ROW_HEIGHT, MIN_WEEK_COLUMN_WIDTH } from './gridLayout';
 
-/** Both lines fit the lowest row at this scale. */
+/** Both lines fit `MIN_ROW_HEIGHT` at this scale. */
 const MAX_LABEL_FONT_SCALE = 1.4;
 
 interface WeekColumnProps {
@@ -30,7 +30,8 @@ export function WeekColumn({ weeks, rowHeights, onWidthChange }: WeekColumnProps
       {weeks.map(({ start_date }, rowIndex) => {
         const isCurrentWeek = start_date === currentWeekStart;
         return (
-          <View key={start_date} style={[styles.row, { height: rowHeights[rowIndex] }]}>
+          <View key={start_date} style={{ height: rowHeights[rowIndex] }}>
+            {rowIndex > 0 && <View style={styles.separator} />}
             <View style={[styles.label, isCurrentWeek && styles.currentWeekLabel]}>
               <AppText
                 variant="caption"
@@ -63,8 +64,21 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  row: { justifyContent: 'center' },
-  label: { alignItems: 'center', padding: spacing.xs, borderRadius: radii.cell },
+  separator: {
+    position: 'absolute',
+    top: -GRID_GAP / 2,
+    left: spacing.xs,
+    right: spacing.xs,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.inputBorder,
+  },
+  label: {
+    minHeight: MIN_ROW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.cell,
+  },
   currentWeekLabel: { backgroundColor: colors.primary },
   month: { fontWeight: '600', textTransform: 'uppercase' },
   day: { fontSize: 18, fontWeight: '700' },

@@ -9,7 +9,7 @@ export const GRID_GAP = 6;
 export const MIN_ROW_HEIGHT = 52;
 export const MIN_WEEK_COLUMN_WIDTH = 54;
 
-const INDENT_WIDTH = spacing.sm;
+const INDENT_WIDTH = 5;
 const MAX_INDENT = 3 * INDENT_WIDTH;
 const MAX_FITTED_COLUMN_COUNT = 2;
 const MIN_SCROLLING_COLUMN_WIDTH = 116;

@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, setDeviceOnline } from '../../support/renderApp';
+import { buildPlanCamp, expectServerCampNames, renderPlan } from './renderPlan';
+
+const OPEN_WEEK_LABEL = 'Ava, week of Jul 6: Open';
+
+async function openSheet(options = { savedCamps: [buildPlanCamp('Code Cabin')] }) {
+  const scenario = await renderPlan(options);
+  await pressControl(OPEN_WEEK_LABEL);
+  return { ...scenario, rows: await screen.findAllByLabelText(/^Assign /) };
+}
+
+describe('the open week sheet', () => {
+  it('assigns a saved camp with one press, pending until the device is online', async () => {
+    const { account, device } = await openSheet();
+    await setDeviceOnline(device, false);
+
+    await pressControl('Assign Code Cabin, Jul 6 – 10, 9 am – 3 pm, $325');
+
+    expect(
+      await screen.findByLabelText('Ava, week of Jul 6: Code Cabin, 9 am – 3 pm, Pending'),
+    ).toBeOnTheScreen();
+    await setDeviceOnline(device, true);
+    await expectServerCampNames('assignments', account, ['Code Cabin']);
+  });
+
+  it('ignores a press on another camp while it closes', async () => {
+    const { rows } = await openSheet({
+      savedCamps: [buildPlanCamp('Clay Club'), buildPlanCamp('Code Cabin')],
+    });
+
+    rows.forEach(row => fireEvent.press(row));
+
+    expect(await screen.findByLabelText(/^Ava, week of Jul 6/)).toHaveAccessibleName(/Code Cabin/);
+  });
+
+  it('opens the week again on Undo', async () => {
+    await openSheet();
+    await pressControl(/^Assign Code Cabin/);
+
+    await pressControl('Undo');
+
+    expect(await screen.findByLabelText(OPEN_WEEK_LABEL)).toBeOnTheScreen();
+  });
+
+  it('warns of an approximate age and of a clash in a later week', async () => {
+    const assignedCamp = buildPlanCamp('Clay Club', {
+      start_date: '2026-07-13',
+      end_date: '2026-07-17',
+    });
+
+    const { rows } = await openSheet({
+      savedCamps: [buildPlanCamp('Sailing School', { end_date: '2026-07-17' }, { min_age: 11 })],
+      assignments: [{ childIndex: 0, camp: assignedCamp }],
+    });
+
+    expect(rows[0]).toHaveAccessibleName(
+      /Ages 11–12, approx., Clashes with Clay Club, Jul 13 – 17$/,
+    );
+  });
+
+  it('shows 20 sessions at a time', async () => {
+    const savedCamps = Array.from({ length: 21 }, () => buildPlanCamp('Code Cabin'));
+    const { rows } = await openSheet({ savedCamps });
+
+    fireEvent.press(screen.getByLabelText('Show more'));
+
+    expect(rows).toHaveLength(20);
+    expect(screen.getAllByLabelText(/^Assign /)).toHaveLength(21);
+  });
+});
