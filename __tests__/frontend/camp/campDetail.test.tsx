@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { buildSession } from '../../support/campBuilders';
+import { openTab, pressControl, restartApp, setDeviceOnline } from '../../support/renderApp';
+import { AVA, buildSavedCamp, LEO, renderCampDetail } from '../../support/renderSavedCamps';
+
+const JUNE_SESSION = buildSession({
+  start_date: '2026-06-08',
+  end_date: '2026-06-12',
+  register_url: 'https://example.com/june',
+});
+const JULY_SESSION = buildSession({ register_url: 'https://example.com/july' });
+
+function buildTwoSessionCamp() {
+  return buildSavedCamp({ sessions: [JUNE_SESSION, JULY_SESSION] });
+}
+
+it('says which children the camp fits', async () => {
+  await renderCampDetail(buildSavedCamp(), {
+    children: [AVA, LEO, { first_name: 'Mia', birth_year: 2022 }],
+  });
+
+  const fitTags = await screen.findAllByText(/^Fits|^approx\./);
+
+  expect(fitTags.map(tag => tag.props.children)).toEqual(['Fits Ava', 'approx. for Leo']);
+});
+
+it('shows no price for a session without one', async () => {
+  await renderCampDetail(buildSavedCamp({ sessions: [buildSession({ price_text: undefined })] }));
+
+  expect(
+    await screen.findByRole('radio', { name: 'Jul 6 – 10, Mon–Fri · 9 am – 3 pm' }),
+  ).toBeOnTheScreen();
+});
+
+it('says "about" for the distance of a camp located by its town', async () => {
+  await renderCampDetail(buildSavedCamp({ is_location_approximate: true }));
+
+  expect(await screen.findByText(/about 69 mi from 68102/)).toBeOnTheScreen();
+});
+
+it('registers for the selected session', async () => {
+  const { device } = await renderCampDetail(buildTwoSessionCamp());
+
+  await pressControl(/^Jul 6 – 10/, 'radio');
+  await pressControl('Register');
+
+  expect(device.services.browser.openedUrls).toEqual(['https://example.com/july']);
+});
+
+it('says so when the browser cannot open', async () => {
+  const { device } = await renderCampDetail(buildTwoSessionCamp());
+  device.services.browser.openUrl = () => Promise.reject(new Error('No browser'));
+
+  await pressControl('Register');
+
+  expect(await screen.findByText("Couldn't open the camp's page.")).toBeOnTheScreen();
+});
+
+it('collapses sessions that have ended', async () => {
+  await renderCampDetail(buildTwoSessionCamp(), {}, { currentDate: '2026-06-20' });
+  await screen.findByRole('button', { name: 'Show 1 ended session' });
+
+  expect(screen.queryByRole('radio', { name: /^Jun 8/ })).toBeNull();
+});
+
+it('removes an assignment after asking', async () => {
+  const camp = buildSavedCamp();
+  await renderCampDetail(camp, { assignments: [{ childIndex: 0, camp }] });
+
+  await pressControl("Remove Ava's assignment, Jul 6 – 10");
+  await pressControl('Remove assignment');
+
+  expect(screen.queryByText('In your plan')).toBeNull();
+});
+
+it('offers neither Register nor assigning for an inactive camp', async () => {
+  await renderCampDetail({ ...buildTwoSessionCamp(), active: false });
+  await screen.findByText('This camp is no longer listed.');
+
+  expect(screen.queryAllByRole('button', { name: /^Register|^Assign/ })).toEqual([]);
+});
+
+it('opens a saved camp after an offline restart', async () => {
+  const { device } = await renderCampDetail(buildSavedCamp());
+  await setDeviceOnline(device, false);
+
+  await restartApp(device);
+  await openTab('Saved');
+  await pressControl(/^Rocket Lab,/);
+
+  expect(await screen.findByRole('radio', { name: /^Jul 6 – 10/ })).toBeOnTheScreen();
+});
