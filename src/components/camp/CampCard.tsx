@@ -8,7 +8,7 @@ import { summarizePrices } from '@sunweeks/domain/prices';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectPlannedSummer } from '../../store/selectors/documentSelectors';
 import { selectIsSavePending } from '../../store/selectors/syncSelectors';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, statusColors } from '../../theme';
 import { AppText } from '../common/AppText';
 import type { ButtonAction } from '../common/Button';
 import { Card } from '../common/Card';
@@ -25,6 +25,7 @@ import { SaveButton } from './SaveButton';
 
 const COVER_WIDTH = '30%';
 const COVER_MIN_HEIGHT = 116;
+const MAX_ACTIVITY_TAG_COUNT = 3;
 const PRICE_COLORS = { foreground: colors.inverseText, background: colors.inverseSurface };
 
 interface CampCardProps
@@ -64,6 +65,7 @@ export function CampCard({
   const distanceText = formatDistance(distanceMiles, camp.is_location_approximate);
   const agesText = formatAgeRange(camp);
   const format = FORMAT_PRESENTATIONS[camp.format];
+  const hiddenActivityCount = camp.activities.length - MAX_ACTIVITY_TAG_COUNT;
   const labelParts = [
     camp.name,
     distanceText,
@@ -103,7 +105,10 @@ export function CampCard({
             {ageTag}
           </TagList>
           <TagList>
-            <ActivityTags activities={camp.activities} />
+            <ActivityTags activities={camp.activities.slice(0, MAX_ACTIVITY_TAG_COUNT)} />
+            {hiddenActivityCount > 0 && (
+              <Tag label={`+${hiddenActivityCount}`} colorPair={statusColors.neutral} />
+            )}
           </TagList>
           {children}
         </View>

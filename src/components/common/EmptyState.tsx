@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   smallIllustration: { width: 104, height: 104, marginBottom: 0 },
-  text: { textAlign: 'center' },
+  text: { maxWidth: 300, alignSelf: 'center', textAlign: 'center' },
   actions: { gap: spacing.md, marginTop: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { SaveButton } from '../camp/SaveButton';
 import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
 
-const COVER_HEIGHT_FRACTION = 0.29;
+const COVER_ASPECT_RATIO = 1.6;
 const HEADER_HEIGHT = MIN_TOUCH_TARGET_SIZE + spacing.md;
 const HEADER_FADE_DISTANCE = 30;
 
@@ -20,7 +20,7 @@ interface CampDetailLayoutProps extends PropsWithChildren {
 /** Scrolls `children` below the cover. A title bar fades in as the cover leaves the screen. */
 export function CampDetailLayout({ camp, children }: CampDetailLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const coverHeight = useWindowDimensions().height * COVER_HEIGHT_FRACTION;
+  const coverHeight = useWindowDimensions().width / COVER_ASPECT_RATIO;
   const [scrollY] = useState(() => new Animated.Value(0));
   const fadeEnd = coverHeight - radii.sheet - insets.top - HEADER_FADE_DISTANCE;
   const titleBarOpacity = scrollY.interpolate({

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { Camp } from '@sunweeks/domain/camp';
 import { getDistanceMiles } from '@sunweeks/domain/distance';
@@ -36,6 +36,7 @@ export const SavedCampRow = memo(function SavedCampRow({
   const profile = useAppSelector(selectProfile);
   const { camp, status } = useAppSelector(state => selectCachedCamp(state, campId));
   const campAssignments = useCampAssignments(campId);
+  const [isSwipeOpen, setIsSwipeOpen] = useState(false);
   const isUnassigned = campAssignments.length === 0;
   const tags = listSavedCampTags(campAssignments, status === 'removed');
   const tagList = tags.length > 0 && (
@@ -45,6 +46,13 @@ export const SavedCampRow = memo(function SavedCampRow({
       ))}
     </TagList>
   );
+
+  function openDetail(): void {
+    // A tap on an open row only closes it.
+    if (!isSwipeOpen) {
+      navigation.navigate('CampDetail', { campId });
+    }
+  }
 
   async function removeSave(): Promise<void> {
     await unsaveCamp({ id: campId, name: camp?.name ?? campName });
@@ -58,7 +66,7 @@ export const SavedCampRow = memo(function SavedCampRow({
   }
 
   return (
-    <SwipeToRemove label={`Remove ${campName}`} onRemove={removeSave}>
+    <SwipeToRemove label={`Remove ${campName}`} onRemove={removeSave} onOpenChange={setIsSwipeOpen}>
       {camp === null || profile === null ? (
         <CampNameCard campName={campName} isRemoved={status === 'removed'} onUnsave={removeSave}>
           {tagList}
@@ -67,7 +75,7 @@ export const SavedCampRow = memo(function SavedCampRow({
         <CampCard
           camp={camp}
           distanceMiles={getDistanceMiles(profile, camp)}
-          onPress={() => navigation.navigate('CampDetail', { campId })}
+          onPress={openDetail}
           onUnsave={removeSave}
           action={
             isUnassigned && camp.active && camp.sessions.length > 0

@@ -1,5 +1,5 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { colors, radii, spacing, statusColors } from '../../theme';
@@ -32,15 +32,21 @@ function RemoveButton({
 interface SwipeToRemoveProps extends PropsWithChildren {
   label: string;
   onRemove: () => void;
+  /** Called with true as soon as a swipe starts, and with false once the row has closed. */
+  onOpenChange: (isOpen: boolean) => void;
 }
 
 /** Screen readers cannot swipe, so `children` must offer `onRemove` as an accessibility action. */
-export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function SwipeToRemove({
+  label,
+  onRemove,
+  onOpenChange,
+  children,
+}: SwipeToRemoveProps): ReactElement {
   return (
     <ReanimatedSwipeable
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableClose={() => onOpenChange(false)}
       overshootRight={false}
       containerStyle={styles.container}
       renderRightActions={(progress, _translation, swipeable) => (
@@ -54,8 +60,7 @@ export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps)
         />
       )}
     >
-      {/* A tap on an open row closes it and must not also press the card. */}
-      <View style={isOpen && styles.inertContent}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
@@ -63,7 +68,6 @@ export function SwipeToRemove({ label, onRemove, children }: SwipeToRemoveProps)
 const styles = StyleSheet.create({
   // The default would clip the card's shadow.
   container: { overflow: 'visible' },
-  inertContent: { pointerEvents: 'none' },
   background: {
     marginLeft: -2 * radii.card,
     paddingLeft: 2 * radii.card,
