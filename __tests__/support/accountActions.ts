@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressControl, renderApp } from './renderApp';
+import { fillField, openTab, pressControl, renderApp, renderSignedInApp } from './renderApp';
+import { readServerCollection } from './testAccount';
 import { createTestDevice } from './testDevice';
 
 /** Renders the app on a freshly installed device, and waits for Welcome. */
@@ -42,4 +43,30 @@ export async function submitEmailForm(
   await fillField('Email', email);
   await fillField('Password', password);
   await pressControl(mode);
+}
+
+/** Renders the app for a new account, and presses one row of the Settings tab. */
+export async function renderAndPressSetting(
+  rowName: string | RegExp,
+  ...options: Parameters<typeof renderSignedInApp>
+) {
+  const app = await renderSignedInApp(...options);
+  await openTab('Settings');
+  await pressControl(rowName);
+  return app;
+}
+
+/** Waits until the user's documents in `collectionId` match `expectedDocuments`, in any order. */
+export async function expectServerDocuments(
+  collectionId: string,
+  uid: string,
+  expectedDocuments: object[],
+) {
+  await waitFor(async () => {
+    const documents = Object.values(await readServerCollection(collectionId, uid));
+    expect(documents).toHaveLength(expectedDocuments.length);
+    for (const expectedDocument of expectedDocuments) {
+      expect(documents).toContainEqual(expect.objectContaining(expectedDocument));
+    }
+  });
 }

@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { findHeading, selectOption } from '../../support/accountActions';
+import { act, screen } from '@testing-library/react-native';
+import { expectServerDocuments, findHeading, selectOption } from '../../support/accountActions';
 import { fillField, pressControl, renderApp, setDeviceOnline } from '../../support/renderApp';
-import { createTestUser, readServerCollection } from '../../support/testAccount';
+import { createTestUser } from '../../support/testAccount';
 import { createTestDevice } from '../../support/testDevice';
 
 async function renderOnboarding() {
@@ -32,11 +32,7 @@ describe('onboarding', () => {
     await selectOption('Birth year', '2016');
     await pressControl('Find camps');
 
-    await waitFor(async () =>
-      expect(Object.values(await readServerCollection('children', uid))).toMatchObject([
-        { first_name: 'Ava', birth_year: 2016 },
-      ]),
-    );
+    await expectServerDocuments('children', uid, [{ first_name: 'Ava', birth_year: 2016 }]);
   });
 
   it('stores a ZIP with a leading zero, without a child', async () => {
@@ -45,11 +41,7 @@ describe('onboarding', () => {
     await fillField('ZIP code', '02134');
     await pressControl('Find camps');
 
-    await waitFor(async () =>
-      expect(await readServerCollection('users', uid)).toMatchObject({
-        [uid]: { zip: '02134', child_ids: [] },
-      }),
-    );
+    await expectServerDocuments('users', uid, [{ zip: '02134', child_ids: [] }]);
   });
 
   it('shows an inline error beside each incomplete field', async () => {

@@ -1,3 +1,10 @@
 import type { Scenario } from '../scenario';
+import { familyScenarios } from './familyScenarios';
+import { settingsScenarios } from './settingsScenarios';
+import { signInScenarios } from './signInScenarios';
 
-export const accountScenarios: Scenario[] = [];
+export const accountScenarios: Scenario[] = [
+  ...signInScenarios,
+  ...familyScenarios,
+  ...settingsScenarios,
+];

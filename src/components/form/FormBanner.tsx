@@ -16,5 +16,5 @@ export function FormBanner(
 }
 
 const styles = StyleSheet.create({
-  banner: { height: 180, borderRadius: radii.card },
+  banner: { height: 190, borderRadius: radii.card },
 });

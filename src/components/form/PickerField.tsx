@@ -9,6 +9,8 @@ import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
 
+const CHEVRON_WIDTH = 48;
+
 export interface PickerOption<Value> {
   /** Null marks the placeholder. A native picker always has a selection, so "none" is an option. */
   value: Value;
@@ -109,8 +111,6 @@ export function PickerField<Value>({
   );
 }
 
-const CHEVRON_WIDTH = 48;
-
 const styles = StyleSheet.create({
   button: {
     flex: 1,
@@ -120,12 +120,11 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: CHEVRON_WIDTH,
   },
+  // Android's item layout supplies the padding.
   dropdown: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
-    // Android's item layout has 16 points of padding of its own.
-    paddingLeft: Platform.OS === 'android' ? 0 : 10,
     borderWidth: 0,
     borderRadius: radii.input,
     backgroundColor: 'transparent',

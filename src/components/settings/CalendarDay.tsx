@@ -50,13 +50,11 @@ export function CalendarDay({
   );
 }
 
-const WEEK_RADIUS = MIN_TOUCH_TARGET_SIZE / 2;
-
 const styles = StyleSheet.create({
   day: { alignSelf: 'stretch', height: MIN_TOUCH_TARGET_SIZE },
   selectedDay: { backgroundColor: colors.selectedFill },
-  monday: { borderTopLeftRadius: WEEK_RADIUS, borderBottomLeftRadius: WEEK_RADIUS },
-  sunday: { borderTopRightRadius: WEEK_RADIUS, borderBottomRightRadius: WEEK_RADIUS },
+  monday: { borderTopLeftRadius: radii.input, borderBottomLeftRadius: radii.input },
+  sunday: { borderTopRightRadius: radii.input, borderBottomRightRadius: radii.input },
   number: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  boundaryNumber: { borderRadius: radii.pill, backgroundColor: colors.primary },
+  boundaryNumber: { borderRadius: radii.input, backgroundColor: colors.primary },
 });

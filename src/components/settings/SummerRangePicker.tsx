@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { CalendarDate, DateRange } from '@sunweeks/domain/calendarDate';
-import { formatCalendarDate, formatDateRange } from '@sunweeks/domain/dateFormatting';
-import { setSummerEnd, setSummerStart } from '@sunweeks/domain/summerForm';
+import { formatCalendarDate } from '@sunweeks/domain/dateFormatting';
+import { formatSummer, setSummerEnd, setSummerStart } from '@sunweeks/domain/summerForm';
+import { useCurrentYear } from '../../hooks/useCurrentYear';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { TextButton } from '../common/TextButton';
@@ -28,6 +29,7 @@ export function SummerRangePicker({
   defaultSummer,
   onChange,
 }: SummerRangePickerProps): ReactElement {
+  const currentYear = useCurrentYear();
   const [activeBoundary, setActiveBoundary] = useState<Boundary>('start_date');
   const [calendarKey, setCalendarKey] = useState(0);
 
@@ -81,7 +83,10 @@ export function SummerRangePicker({
         onDatePress={selectDate}
       />
       {!shallowEqual(summer, defaultSummer) && (
-        <TextButton label={`Reset to ${formatDateRange(defaultSummer)}`} onPress={restoreDefault} />
+        <TextButton
+          label={`Reset to ${formatSummer(defaultSummer, currentYear)}`}
+          onPress={restoreDefault}
+        />
       )}
     </View>
   );

@@ -17,7 +17,6 @@ import {
 } from '../../store/selectors/documentSelectors';
 
 const OFFLINE_MESSAGE = "You're offline. Connect to delete your account.";
-const FAILURE_MESSAGE = "We couldn't finish deleting your account. Please try again.";
 
 export function DeleteAccountScreen(): ReactElement {
   const user = useAppSelector(selectUser);
@@ -25,8 +24,7 @@ export function DeleteAccountScreen(): ReactElement {
   const childCount = useAppSelector(selectChildren).length;
   const saveCount = useAppSelector(selectSaves).length;
   const assignmentCount = useAppSelector(selectAssignments).length;
-  const { status, requestDeletion } = useDeleteAccount();
-  const failureMessage = status === 'failed' ? FAILURE_MESSAGE : undefined;
+  const { isDeleting, errorMessage, requestDeletion } = useDeleteAccount();
 
   return (
     <FormLayout
@@ -35,8 +33,8 @@ export function DeleteAccountScreen(): ReactElement {
         <SubmitButton
           label="Delete my account"
           variant="danger"
-          errorMessage={isOnline ? failureMessage : OFFLINE_MESSAGE}
-          isBusy={status === 'deleting'}
+          errorMessage={isOnline ? errorMessage : OFFLINE_MESSAGE}
+          isBusy={isDeleting}
           isDisabled={!isOnline}
           onPress={requestDeletion}
         />

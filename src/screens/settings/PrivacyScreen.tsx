@@ -16,7 +16,7 @@ export function PrivacyScreen(): ReactElement {
         <DescriptionRow
           icon="account-outline"
           title="You"
-          description="Your email address, ZIP code and summer dates."
+          description="Your email address, how you sign in, your ZIP code and your summer dates."
         />
         <DescriptionRow
           icon="account-group-outline"
