@@ -53,6 +53,7 @@ function defineProject(directoryName, baseProject) {
 }
 
 module.exports = {
+  globalSetup: '<rootDir>/__tests__/support/startFunctions.ts',
   testTimeout: 60_000,
   // The emulators need CPU time too, so more workers only add timeouts.
   maxWorkers: 2,
