@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl, setDeviceOnline } from '../../support/renderApp';
 import { buildPlanCamp, expectServerCampNames, renderPlan } from './renderPlan';
 
@@ -67,5 +67,20 @@ describe('the open week sheet', () => {
 
     expect(rows).toHaveLength(20);
     expect(screen.getAllByLabelText(/^Assign /)).toHaveLength(21);
+  });
+
+  it("searches with the child's age and the week", async () => {
+    const { device } = await renderPlan();
+    const searchCamps = jest.spyOn(device.services.catalog, 'searchCamps');
+    await pressControl('Leo, week of Jul 13: Open');
+
+    await pressControl('Search this week');
+
+    await waitFor(() =>
+      expect(searchCamps.mock.lastCall?.[0]).toMatchObject({
+        child_ages: [8],
+        week_start: '2026-07-13',
+      }),
+    );
   });
 });

@@ -67,6 +67,19 @@ describe('the plan grid', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens the camp with the assigned one of two sessions in the week', async () => {
+    const sessions = [buildSession(), buildSession({ register_url: 'https://example.com/second' })];
+    const camp = buildPlanCamp('Code Cabin', {}, { sessions });
+    const { device } = await renderPlan({
+      assignments: [{ childIndex: 0, camp, session: sessions[1] }],
+    });
+
+    await pressControl(AVA_BLOCK_LABEL);
+    await pressControl('Register');
+
+    expect(device.services.browser.openedUrls).toEqual(['https://example.com/second']);
+  });
+
   it('limits the columns and the cost to the selected child', async () => {
     await renderFamilyPlan();
 

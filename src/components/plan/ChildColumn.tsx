@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import type { Child } from '@sunweeks/domain/userDocuments';
 import { AssignmentBlock } from './AssignmentBlock';
 import type { GridItem } from './gridItems';
@@ -14,7 +15,17 @@ interface ColumnItemProps {
   onOpenWeekPress: (openWeek: OpenWeek) => void;
 }
 
-// Memoised, so that a measurement moves the items without rendering them again.
+// Any change to the plan rebuilds every item, so items are compared by value.
+function arePropsEqual(
+  { item: leftItem, ...leftProps }: ColumnItemProps,
+  { item: rightItem, ...rightProps }: ColumnItemProps,
+): boolean {
+  return (
+    shallowEqual(leftProps, rightProps) &&
+    (leftItem === rightItem || JSON.stringify(leftItem) === JSON.stringify(rightItem))
+  );
+}
+
 const ColumnItem = memo(function ColumnItem({
   child,
   item,
@@ -37,7 +48,7 @@ const ColumnItem = memo(function ColumnItem({
       onPress={onOpenWeekPress}
     />
   );
-});
+}, arePropsEqual);
 
 interface ChildColumnProps extends Omit<ColumnItemProps, 'item' | 'isNested'> {
   positionedItems: PositionedItem<GridItem>[];

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   Animated,
   RefreshControl,
@@ -27,7 +27,10 @@ interface PlanGridProps {
 }
 
 /** Weeks by children. The columns scroll sideways beside the weeks, and their headers follow. */
-export function PlanGrid({ plans, onOpenWeekPress }: PlanGridProps): ReactElement {
+export const PlanGrid = memo(function PlanGrid({
+  plans,
+  onOpenWeekPress,
+}: PlanGridProps): ReactElement {
   const weeks = useAppSelector(selectSummerWeeks);
   const { isRefreshing, refreshCamps } = useSavedCampsRefresh();
   const { height, rowHeights, columns, setContentHeight } = useGridLayout(plans, weeks);
@@ -95,7 +98,7 @@ export function PlanGrid({ plans, onOpenWeekPress }: PlanGridProps): ReactElemen
       </ScrollView>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   headerViewport: { flexDirection: 'row', overflow: 'hidden' },
