@@ -52,6 +52,10 @@
       textarea {
         outline: none;
       }
+      select {
+        padding-left: 10px;
+        font-family: Roboto;
+      }
       * {
         scrollbar-width: none;
       }

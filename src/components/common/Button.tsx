@@ -30,7 +30,11 @@ export interface ButtonAction {
 
 interface ButtonProps extends ButtonAction {
   variant?: keyof typeof VARIANT_COLORS;
+  /** Replaces the variant's colours, for a sign-in provider's button. */
+  brandColors?: typeof VARIANT_COLORS.primary;
   icon?: IconName;
+  /** A logo, shown in the position of `icon`. */
+  leading?: ReactElement;
   trailingIcon?: IconName;
   /** A 44-point pill instead of the full-height button. */
   isCompact?: boolean;
@@ -44,14 +48,16 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
+  brandColors,
   icon,
+  leading,
   trailingIcon,
   isCompact = false,
   isBusy = false,
   isDisabled = false,
   style,
 }: ButtonProps): ReactElement {
-  const { content, fill, border } = VARIANT_COLORS[variant];
+  const { content, fill, border } = brandColors ?? VARIANT_COLORS[variant];
   return (
     <Touchable
       label={label}
@@ -70,6 +76,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={content} />}
+      {!isBusy && leading}
       {!isBusy && icon !== undefined && <Icon name={icon} color={content} />}
       <AppText
         variant="cardTitle"
