@@ -1,9 +1,9 @@
 import type { PreviewPage } from '../../browser/PreviewPage';
 import { SCREENSHOT_YEAR, type Scenario } from '../scenario';
 import { MARKED_CHILDREN, PLAN_CAMPS, WORST_CHILDREN } from './planContent';
+import { restartWithProfileOnly } from './restartWithProfileOnly';
 
 const LONG_PRESS_DURATION_MS = 800;
-const DOCUMENTS_STORAGE_KEY = 'sunweeks:documents';
 
 /** Opens the plan and waits until the cost estimate includes every camp. */
 async function openPlan(preview: PreviewPage): Promise<void> {
@@ -13,17 +13,6 @@ async function openPlan(preview: PreviewPage): Promise<void> {
 
 async function scrollToBlock(preview: PreviewPage, name: RegExp): Promise<void> {
   await preview.getControl(name).scrollIntoViewIfNeeded();
-}
-
-/** Reproduces a connection that stalls after the profile has loaded. */
-async function restartWithProfileOnly(preview: PreviewPage): Promise<void> {
-  await preview.page.addInitScript(storageKey => {
-    const documents = JSON.parse(localStorage.getItem(storageKey) ?? '{}');
-    const loadedCollections = JSON.stringify(['users']);
-    localStorage.setItem(storageKey, JSON.stringify({ ...documents, loadedCollections }));
-  }, DOCUMENTS_STORAGE_KEY);
-  await preview.stallRequests(/google\.firestore/);
-  await preview.page.reload();
 }
 
 export const planScenarios: Scenario[] = [
