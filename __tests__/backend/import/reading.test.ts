@@ -76,6 +76,28 @@ describe('columns', () => {
     expect(camps.map(camp => camp.fields.format)).toEqual(['overnight', 'day']);
   });
 
+  it.each([
+    [{ min_age: '3', max_age: '99' }, { ages: '6-12' }],
+    [{ start_date: '7/5/2027', end_date: '7/9/2027' }, { dates: 'June 21-25, 2027' }],
+    [{ start_time: '9am', end_time: '3pm' }, { hours: '1-4pm' }],
+    [{ hours_text: '9-3' }, { start_time: '1pm' }],
+    [{ ages: '3-5' }, { ages: undefined, min_age: '10', max_age: '' }],
+    [{ dates: '7/5/2027' }, { dates: undefined, start_date: '6/21/2027' }],
+  ])('ignores --set %j for a row that states %j', async (defaultValues, row) => {
+    const { camps, rejectedRows } = await parseRows(row);
+
+    expect(await readListing(writeCsv(row), { defaultValues })).toMatchObject({
+      camps,
+      rejectedRows,
+    });
+  });
+
+  it('reads a maximum age of "18+" as no upper limit', async () => {
+    const { camps } = await parseRows({ ages: undefined, min_age: '13', max_age: '18+' });
+
+    expect(camps[0].fields.max_age).toBe(99);
+  });
+
   it('refuses an invalid --set value', async () => {
     await expect(readListing(writeCsv({}), { defaultValues: { state: 'XX' } })).rejects.toThrow(
       '--set state must be a US state',
@@ -106,11 +128,40 @@ describe('CSV', () => {
     expect(rejectedRows).toMatchObject([{ row_number: 2, column: 'column 7', value: '795' }]);
   });
 
+  it.each([
+    ['$1,795', '795'],
+    ['$90, lunch included', ' lunch included'],
+  ])('rejects the unquoted price %j before an empty last column', async (price, expectedValue) => {
+    const { rejectedRows } = await parseLines(`${HEADER},price,notes`, `${ROW},${price},`);
+
+    expect(rejectedRows).toMatchObject([{ column: 'column 7', value: expectedValue }]);
+  });
+
+  it('accepts a row with trailing separators', async () => {
+    expect((await parseLines(`${HEADER},price`, `${ROW},325,,`)).camps).toHaveLength(1);
+  });
+
+  it('does not count the "sep=;" line, which Excel hides, as a row', async () => {
+    const text = `${HEADER}\n${ROW.replace('6-12', 'Varies')}`.replaceAll(',', ';');
+
+    const { rejectedRows } = await parseLines('sep=;', text);
+
+    expect(rejectedRows).toMatchObject([{ row_number: 2, value: 'Varies' }]);
+  });
+
+  it('reads UTF-16 text that has a byte order mark', async () => {
+    const bytes = Buffer.from(`\ufeff${HEADER}\nCafé ${ROW}`, 'utf16le');
+
+    const { camps } = await readListing(writeTemporaryFile(bytes, 'txt'));
+
+    expect(camps[0].fields.name).toBe('Café Pond Explorers');
+  });
+
   it('refuses a file with an unbalanced quotation mark', async () => {
     await expect(parseLines(HEADER, `"${ROW}`, ROW)).rejects.toThrow('Row 2 has an unbalanced');
   });
 
-  it.each(['latin1', 'utf16le'])('refuses %s text', async encoding => {
+  it.each(['latin1', 'utf16le'])('refuses %s text without a byte order mark', async encoding => {
     const filePath = writeTemporaryFile(Buffer.from(`${HEADER}\nCafé ${ROW}`, encoding));
 
     await expect(readListing(filePath)).rejects.toThrow('The file is not UTF-8 text.');

@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { runImport } from '../../../server/src/import/runImport';
 import { createIndexReader } from '../../../server/src/search/indexReader';
 import { runSearch } from '../../../server/src/search/runSearch';
 import { getAdminFirestore } from '../../support/adminClient';
+import { createProjectId } from '../search/isolatedDatabase';
 import { writeCsv } from './importFiles';
 
 const MINNEAPOLIS_SEARCH = { lat: 44.98, lng: -93.27, distance_miles: 25, page: 1 };
 
 /** Returns an empty database of its own, with functions that import into it and read it. */
 export function createTestCatalog() {
-  const projectId = `demo-sunweeks-${randomUUID().slice(0, 8)}`;
+  const projectId = createProjectId();
   const firestore = getAdminFirestore(projectId);
   const indexReader = createIndexReader(firestore);
 

@@ -19,18 +19,27 @@ describe('parseDateRange', () => {
     'June 21–25, 2027',
     'Jun. 21st through Jun. 25th, 2027',
     'Mon, June 21 - Fri, June 25, 2027',
+    'Mon-Fri, June 21-25, 2027',
+    'June 21-25, 2027 (M-F)',
+    'Week 1: June 21-25, 2027',
     '21-25 June 2027',
     '21-Jun-27 to 25-Jun-27',
   ])('reads %j as 21 to 25 June 2027', text => {
     expect(parseDateRange(text)).toEqual({ start_date: '2027-06-21', end_date: '2027-06-25' });
   });
 
-  it.each(['Sept 3, 2027', '46633', '20270903', '2027-09-03T23:30:00-05:00'])(
-    'reads %j as one day',
-    text => {
-      expect(parseDateRange(text)).toEqual({ start_date: '2027-09-03', end_date: '2027-09-03' });
-    },
-  );
+  it.each([
+    'Sept 3, 2027',
+    '46633',
+    '46633.0',
+    '20270903',
+    '9/3/2027 9am',
+    '9/3/27 9:00a',
+    'Sep 3, 2027 at 9:00 a.m.',
+    '2027-09-03T23:30:00-05:00',
+  ])('reads %j as one day', text => {
+    expect(parseDateRange(text)).toEqual({ start_date: '2027-09-03', end_date: '2027-09-03' });
+  });
 
   it('reads a range across two months', () => {
     expect(parseDateRange('June 28 - July 2, 2027')).toEqual({
@@ -49,6 +58,8 @@ describe('parseDateRange', () => {
     ['6/21/2027 - 6/25/2072', 'must span at most 366 days'],
     ['6/21/1927', 'must have a year from 2000 to 2099'],
     ['June 21-25, July 5-9, 2027', 'must be one date or one range'],
+    ['7/6/2027 - 8/2027', 'must be one date or one range'],
+    ['Mon-Wed, June 7-30, 2027', 'must be one date or one range'],
     ['June 2027', 'must be one date or one range'],
     ['01.02.2027', 'must be one date or one range'],
     ['TBD', 'must be one date or one range'],
@@ -63,7 +74,11 @@ describe('parseAgeRange', () => {
     ['Ages 8 – 14', 8, 14],
     ['6 to 12 years old', 6, 12],
     ['6yrs.-12yrs.', 6, 12],
+    ['aged 6-12', 6, 12],
+    ['6-12 year olds', 6, 12],
+    ['6-12 y/o', 6, 12],
     ['7+', 7, 99],
+    ['7-up', 7, 99],
     ['7 & up', 7, 99],
     ['12 and under', 0, 12],
     ['All ages', 0, 99],
@@ -83,6 +98,7 @@ describe('parseAgeRange', () => {
     ['2027-06-12', 'not a date'],
     ['12-6', 'below the minimum age'],
     ['5-7, 8-12', 'must be one age range'],
+    ['0-0', 'must have a maximum above 0'],
     ['6,7', 'must be in years'],
     ['-5', 'must be in years'],
     ['6-120', 'must be at most 99'],
@@ -105,6 +121,14 @@ describe('joinTimes', () => {
     expect(joinTimes('5:00', '8:00')).toBe('5:00 - 8:00');
   });
 
+  it('does not read 8:30 after an evening start as the morning', () => {
+    expect(joinTimes('6:00 PM', '8:30')).toBe('6:00 PM - 8:30');
+  });
+
+  it('reads "12:00 Noon"', () => {
+    expect(joinTimes('9:00a', '12:00 Noon')).toBe('9:00 AM - 12:00 PM');
+  });
+
   it('labels a start time that has no end time', () => {
     expect(joinTimes('noon', '')).toBe('Starts 12:00 PM');
   });
@@ -117,6 +141,7 @@ describe('parseActivities', () => {
     ['Martial Arts', ['sports']],
     ['Language Arts', ['academic']],
     ['Track & Field', ['sports']],
+    ['E-Sports', ['other']],
     ['Party Smarts', ['other']],
   ])('maps %j to %j', (text, expectedActivities) => {
     expect(parseActivities(text)).toEqual(expectedActivities);
@@ -148,6 +173,8 @@ describe('parseWebUrl', () => {
     'office@example.com',
     'javascript:alert(1)',
     'See flyer',
+    'flyer.pdf',
+    'https://example.com/regis…',
     'example.com or example.org',
     'https://',
   ])('returns undefined for %j', text => {

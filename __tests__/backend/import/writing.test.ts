@@ -26,11 +26,19 @@ describe('the report', () => {
     expect(summary).toBe('Camps: 1 created, 1 updated, 1 unchanged, 0 skipped. Rows: 1 rejected.');
   });
 
-  it('loads the other rows and exits with 2 when a row is rejected', async () => {
-    const { exitCode, output } = await catalog.importRows(NEXT_ROWS);
+  it('names the row, column, value and reason of a rejected row', async () => {
+    const { output } = await catalog.importRows(NEXT_ROWS);
 
-    expect(exitCode).toBe(2);
     expect(output).toContain('Rejected row 5: ages "Varies" must be in years');
+  });
+
+  it('exits with 2 when a row is rejected', async () => {
+    expect((await catalog.importRows(NEXT_ROWS)).exitCode).toBe(2);
+  });
+
+  it('loads the other rows when a row is rejected', async () => {
+    await catalog.importRows(NEXT_ROWS);
+
     expect(await catalog.listCamps()).toHaveLength(3);
   });
 
@@ -154,6 +162,31 @@ describe('what the file lacks', () => {
     ]);
 
     expect((await catalog.importRows([JUNE])).summary).toContain('1 unchanged');
+  });
+
+  describe('with a camp_id', () => {
+    const LOCATION = { address: '1 Elm St', town: 'Edina', zip: '55424', lat: 44.9, lng: -93.34 };
+
+    beforeEach(() => catalog.importRows([{ camp_id: '101', ...LOCATION }]));
+
+    it.each([{ zip: '55424' }, { zip: undefined, lat: 44.9, lng: -93.34 }])(
+      'keeps the rest of the stored location when the file has only %j',
+      async location => {
+        await catalog.importRows([{ camp_id: '101', ...location }]);
+
+        expect(await catalog.getFirstCamp()).toMatchObject(LOCATION);
+      },
+    );
+
+    it('keeps none of the stored location when the ZIP changes', async () => {
+      await catalog.importRows([{ camp_id: '101', zip: '22030' }]);
+
+      expect(await catalog.getFirstCamp()).toMatchObject({
+        address: '',
+        town: 'Fairfax',
+        lat: 38.8458,
+      });
+    });
   });
 
   it('clears the stored values of empty cells', async () => {

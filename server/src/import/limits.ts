@@ -10,6 +10,8 @@ export const MEBIBYTE = 1024 * KIBIBYTE;
 
 export const MAX_FILE_BYTES = 200 * MEBIBYTE;
 export const MAX_UNCOMPRESSED_XLSX_BYTES = 400 * MEBIBYTE;
+/** Counts the cells from A1 to the last value of each sheet, empty cells included. */
+export const MAX_XLSX_CELL_COUNT = 30_000_000;
 /** Counts the non-empty rows of a sheet, titles and header included. */
 export const MAX_ROW_COUNT = 300_000;
 /** The header must be among this many leading non-empty rows. */

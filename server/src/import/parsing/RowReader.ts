@@ -1,5 +1,5 @@
 import { InvalidValueError, RejectedRowError, type RowIssue } from '../errors';
-import type { Field } from '../fields';
+import { ALTERNATIVE_FIELDS, type Field } from '../fields';
 import { getMaxFieldLength } from '../limits';
 import type { SheetRow } from '../reading/sheet';
 import type { Table } from '../reading/table';
@@ -11,6 +11,15 @@ type ValueParser<Value> = (text: string) => Value;
 const MAX_REPORTED_VALUE_LENGTH = 200;
 // Such as #REF!, or the ### of a column too narrow for its date.
 const SPREADSHEET_ERROR_PATTERN = /^#(?:N\/A|[A-Z\d/]+[!?]|##+)$/;
+
+/** Returns true for the two halves of "$1,795" or of "Swim, hike". */
+function isContinuation(previousCell: string | undefined, cell: string): boolean {
+  if (!previousCell) {
+    return false;
+  }
+  const isSplitNumber = /(?:^|\$)\d{1,3}$/.test(previousCell) && /^\d{3}\b/.test(cell);
+  return isSplitNumber || /^ \S/.test(cell);
+}
 
 /** Reads the cells of one row by field, and attributes each invalid value to its cell. */
 export class RowReader {
@@ -28,9 +37,7 @@ export class RowReader {
 
   /** Returns the cell's text, else the `--set` value, else ''. */
   getText(field: Field): string {
-    const columnIndex = this.table.columnIndexes.get(field);
-    const cell = columnIndex === undefined ? undefined : this.row.cells[columnIndex];
-    return (cell && cleanCell(cell, field)) || (this.table.defaultValues[field] ?? '');
+    return this.getCellText(field) || this.getDefaultText(field);
   }
 
   /** Returns undefined for an empty value. Rejects the row if the value is too long or invalid. */
@@ -63,29 +70,37 @@ export class RowReader {
     return this.readOptional(field, String) ?? '';
   }
 
+  /** Prefers the cell's text to its hyperlink, which stays unchanged when the text is edited. */
   readUrl(field: Field): string | undefined {
     const text = this.readText(field);
-    const url = parseWebUrl(text);
+    const hyperlink = this.row.hyperlinks?.[this.getColumnIndex(field)] ?? '';
+    const url = text ? (parseWebUrl(text) ?? parseWebUrl(hyperlink)) : undefined;
     if (text && !url) {
       this.addWarning(field, 'is not an http or https address');
     }
     return url;
   }
 
-  /** Rejects a row that is wider than the header, because its values may be in the wrong columns. */
+  /** Rejects a row in which an unquoted separator may have shifted values to the wrong columns. */
   validateWidth(): void {
     const { cells } = this.row;
-    const index = cells.findLastIndex(cell => cell.trim() !== '');
-    if (index >= this.table.headers.length) {
-      const reason = 'is beyond the last header; quote each cell that contains the separator';
-      throw new RejectedRowError(
-        this.createIssue(`column ${index + 1}`, cells[index] ?? '', reason),
-      );
+    const headerCount = this.table.headers.length;
+    if (cells.length <= headerCount) {
+      return;
+    }
+    const lastIndex = cells.findLastIndex(cell => cell.trim() !== '');
+    if (lastIndex >= headerCount) {
+      this.rejectShiftedCell(lastIndex, 'is beyond the last header');
+    }
+    // When the last column is empty, a shift leaves only empty cells beyond the header.
+    const splitIndex = cells.findIndex((cell, index) => isContinuation(cells[index - 1], cell));
+    if (splitIndex !== -1) {
+      this.rejectShiftedCell(splitIndex, 'may belong to the previous cell');
     }
   }
 
   describeIssue(field: Field, reason: string): RowIssue {
-    const header = this.table.headers[this.table.columnIndexes.get(field) ?? -1];
+    const header = this.table.headers[this.getColumnIndex(field)];
     return this.createIssue(header ?? field, this.getText(field), reason);
   }
 
@@ -95,6 +110,29 @@ export class RowReader {
 
   rejectRow(field: Field, reason: string): never {
     throw new RejectedRowError(this.describeIssue(field, reason));
+  }
+
+  /** Returns -1 when the file has no column for `field`. */
+  private getColumnIndex(field: Field): number {
+    return this.table.columnIndexes.get(field) ?? -1;
+  }
+
+  private getCellText(field: Field): string {
+    const cell = this.hasColumn(field) && this.row.cells[this.getColumnIndex(field)];
+    return cell ? cleanCell(cell, field) : '';
+  }
+
+  /** A `--set` value never replaces what the row states in the other form. */
+  private getDefaultText(field: Field): string {
+    const text = this.table.defaultValues[field];
+    return text && !ALTERNATIVE_FIELDS[field]?.some(other => this.getCellText(other)) ? text : '';
+  }
+
+  private rejectShiftedCell(index: number, problem: string): never {
+    const reason = `${problem}; quote each cell that contains the separator`;
+    throw new RejectedRowError(
+      this.createIssue(`column ${index + 1}`, this.row.cells[index] ?? '', reason),
+    );
   }
 
   private createIssue(column: string, value: string, reason: string): RowIssue {

@@ -1,7 +1,7 @@
 import { UNLIMITED_MAX_AGE, type AgeRange } from '@sunweeks/domain/ages';
 import type { Activity, CampFormat, OperatorType } from '@sunweeks/domain/camp';
 import { parseActivities } from '../values/activities';
-import { createAgeRange, parseAge, parseAgeRange } from '../values/ages';
+import { createAgeRange, parseAge, parseAgeRange, parseMaxAge } from '../values/ages';
 import { parseFormat, parseOperatorType } from '../values/enums';
 import type { Gazetteer } from './gazetteer';
 import { readLocation, type CampLocation } from './readLocation';
@@ -32,7 +32,7 @@ function readAgeRange(reader: RowReader): AgeRange {
   const minAge = reader.readRequired('min_age', parseAge);
   return reader.readRequired(
     'max_age',
-    text => createAgeRange(minAge, parseAge(text)),
+    text => createAgeRange(minAge, parseMaxAge(text)),
     `is required; ${UNLIMITED_MAX_AGE} means no upper limit`,
   );
 }

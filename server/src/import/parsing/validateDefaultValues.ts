@@ -1,7 +1,7 @@
 import { ImportError, InvalidValueError } from '../errors';
 import type { Field } from '../fields';
 import type { DefaultValues } from '../options';
-import { parseAge, parseAgeRange } from '../values/ages';
+import { parseAge, parseAgeRange, parseMaxAge } from '../values/ages';
 import { parseDate, parseDateRange } from '../values/dates';
 import { parseFormat, parseOperatorType } from '../values/enums';
 import { parseDegrees, parseState, parseZip } from '../values/geography';
@@ -14,7 +14,7 @@ export function validateDefaultValues(defaultValues: DefaultValues, gazetteer: G
     format: parseFormat,
     ages: parseAgeRange,
     min_age: parseAge,
-    max_age: parseAge,
+    max_age: parseMaxAge,
     state: text => parseState(text, gazetteer.stateCodes),
     zip: parseZip,
     lat: parseDegrees,

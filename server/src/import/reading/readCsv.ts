@@ -8,10 +8,14 @@ import { appendRow, type SheetRow } from './sheet';
 const DELIMITERS = [',', ';', '\t'];
 // Fast mode splits the whole text into lines before it returns the first row.
 const PARSER_OPTIONS = { newline: '\n', fastMode: false } as const;
+// Excel hides a first line such as "sep=;", and gives the next line row number 1.
+const SEPARATOR_HINT_PATTERN = /^"?sep=."?\n/i;
 
-function decodeUtf8(bytes: Uint8Array): string {
+function decodeText(bytes: Uint8Array): string {
+  // Excel's "Unicode Text" is UTF-16 with a byte order mark. A legacy code page has no such mark.
+  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'utf-8';
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
   } catch (error) {
     throw new ImportError('The file is not UTF-8 text. Save it as "CSV UTF-8" or as XLSX.', {
       cause: error,
@@ -36,7 +40,7 @@ function selectDelimiter(text: string, columnMappings: ColumnMapping[]): string 
 }
 
 export function readCsvRows(bytes: Uint8Array, columnMappings: ColumnMapping[]): SheetRow[] {
-  const text = decodeUtf8(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT_PATTERN, '');
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {

@@ -1,25 +1,15 @@
+import { formatInteger } from '@sunweeks/domain/textFormatting';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { ImportError } from '../errors';
-import { MAX_UNCOMPRESSED_XLSX_BYTES, MEBIBYTE } from '../limits';
+import { MAX_UNCOMPRESSED_XLSX_BYTES, MAX_XLSX_CELL_COUNT, MEBIBYTE } from '../limits';
 import { formatTime } from '../values/hours';
 import { appendRow, type Sheet, type SheetRow } from './sheet';
+import { applySheetMetadata, parseSheetMetadata, type SheetMetadata } from './sheetMetadata';
+import { getUncompressedSize, readSheetParts } from './xlsxArchive';
 
 /** Excel stores a time without a date on day 0 of its calendar, which is in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
-
-/** Sums the sizes in the archive's directory, without decompressing an entry. */
-function getUncompressedSize(bytes: Uint8Array): number {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter: entry => {
-      byteCount += entry.originalSize;
-      return false;
-    },
-  });
-  return byteCount;
-}
 
 /** read-excel-file puts the date and time that Excel displays in the UTC fields of `cell`. */
 function formatDateCell(cell: Date): string {
@@ -41,7 +31,7 @@ function formatCell(cell: unknown): string {
   return cell instanceof Date ? formatDateCell(cell) : String(cell ?? '');
 }
 
-async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+function validateUncompressedSize(bytes: Uint8Array): void {
   const byteCount = getUncompressedSize(bytes);
   if (byteCount > MAX_UNCOMPRESSED_XLSX_BYTES) {
     throw new ImportError(
@@ -49,11 +39,35 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
         `received ${Math.ceil(byteCount / MEBIBYTE)} MiB. Save the sheet of camps as CSV.`,
     );
   }
-  return (await readWorkbook(bytes)).map(({ sheet: name, data }) => {
+}
+
+/** read-excel-file allocates every cell of each used range, so one distant value exhausts memory. */
+function validateCellCount(sheets: SheetMetadata[]): void {
+  const cellCount = sheets.reduce((count, { usedRange }) => count + usedRange.cellCount, 0);
+  if (cellCount > MAX_XLSX_CELL_COUNT) {
+    const ranges = sheets
+      .filter(({ usedRange }) => usedRange.cellCount > 0)
+      .map(({ name, usedRange }) => `A1:${usedRange.lastCellAddress} in "${name}"`);
+    throw new ImportError(
+      `The values of a workbook must span at most ${formatInteger(MAX_XLSX_CELL_COUNT)} cells; ` +
+        `received ${ranges.join(', ')}. Delete the values outside the table of camps.`,
+    );
+  }
+}
+
+async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  validateUncompressedSize(bytes);
+  const metadataList = readSheetParts(bytes).map(parseSheetMetadata);
+  validateCellCount(metadataList);
+  return (await readWorkbook(bytes)).map(({ sheet: name, data }, sheetIndex) => {
     const rows: SheetRow[] = [];
     data.forEach((cells, index) => {
       appendRow(rows, { rowNumber: index + 1, cells: cells.map(formatCell) });
     });
+    const metadata = metadataList[sheetIndex];
+    if (metadata) {
+      applySheetMetadata(rows, metadata);
+    }
     return { name, rows };
   });
 }

@@ -5,6 +5,8 @@ export interface SheetRow {
   /** The number that a spreadsheet program shows, from 1. */
   rowNumber: number;
   cells: string[];
+  /** The link targets of XLSX cells, by column index. */
+  hyperlinks?: Record<number, string>;
 }
 
 export interface Sheet {

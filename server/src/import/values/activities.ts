@@ -19,7 +19,7 @@ const KEYWORDS: Record<Activity, string> = {
     mandarin, public speaking, reading, spanish, test prep, tutoring, writing`,
   theater: `theater, theatre, acting, ballet, broadway, circus, circus art, dance, drama, dramatic art, improv,
     musical theater, musical theatre, performing art, theater art, theatre art`,
-  other: 'other, culinary art',
+  other: 'other, culinary art, e sport',
 };
 
 const ACTIVITIES_BY_KEYWORD = new Map(

@@ -6,12 +6,12 @@ const GRADE_PATTERN = /grade|\bgr\b|kinder|\b(?:pre|p|t)?k\b|\d(?:st|nd|rd|th)\b
 // A spreadsheet program converts a typed "6-12" to 12 June.
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d|^\d+\/\d+\/\d+$|^\d+-[a-z]{3}$|^[a-z]{3}-\d+$/;
 
-const YEARS = String.raw`(?<years>\d{1,3})(?:\.\d+| ?½| 1/2)?(?: ?(?:years?|yrs?|y|yo))?`;
+const YEARS = String.raw`(?<years>\d{1,3})(?:\.\d+| ?[¼½¾]| 1/2)?(?: ?(?:years?|yrs?|y|y/?o))?`;
 const MONTHS = String.raw`(?<months>\d{1,3}) ?(?:months?|mos?|m)`;
 const YEARS_PATTERN = new RegExp(`^${YEARS}(?:,? (?:and )?${MONTHS})?$`);
 const MONTHS_PATTERN = new RegExp(`^${MONTHS}$`);
 
-const NO_MAXIMUM_PATTERN = / ?\+(?: ?(?:years?|yrs?))?$| ?(?:and|&|or) (?:up|older|over|above)$/;
+const NO_MAXIMUM_PATTERN = / ?\+(?: ?(?:years?|yrs?))?$| ?(?:and|&|or|-) ?(?:up|older|over|above)$/;
 const NO_MINIMUM_PATTERN = /^up to | ?(?:and|&|or) (?:under|younger)$/;
 const RANGE_SEPARATOR_PATTERN = / ?- ?| (?:to|through|thru) /;
 
@@ -25,7 +25,7 @@ function normalizeAgeText(text: string): string {
       'must be an age, not a date; format the column as text and retype it',
     );
   }
-  return ageText.replace(/^ages?:? ?| old\b|(?<=[a-z])\./g, '');
+  return ageText.replace(/^age[sd]?:? ?| olds?\b|(?<=[a-z])\./g, '');
 }
 
 function parseCompletedYears(ageText: string): number {
@@ -45,7 +45,20 @@ export function parseAge(text: string): number {
   return parseCompletedYears(normalizeAgeText(text));
 }
 
+/** Reads "18+" as no upper limit. */
+export function parseMaxAge(text: string): number {
+  return NO_MAXIMUM_PATTERN.test(normalizeAgeText(text))
+    ? parseAgeRange(text).max_age
+    : parseAge(text);
+}
+
 export function createAgeRange(minAge: number, maxAge: number): AgeRange {
+  // Exports write 0 for a limit that is not set.
+  if (maxAge === 0) {
+    throw new InvalidValueError(
+      `must have a maximum above 0; ${UNLIMITED_MAX_AGE} means no upper limit`,
+    );
+  }
   if (maxAge < minAge) {
     throw new InvalidValueError(`must not have a maximum below the minimum age, ${minAge}`);
   }

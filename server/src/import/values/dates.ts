@@ -44,12 +44,19 @@ const DATE_PATTERNS = [
 const WEEKDAY_PATTERN = /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\.?/g;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:st|nd|rd|th)\b/g;
 const RANGE_SEPARATOR_PATTERN = /-+|\b(?:to|through|thru|until)\b/g;
-const TIME_PATTERN =
-  /[ t](?<time>\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)(?:\.\d+)?(?<zone>z| utc|[+-]\d\d:?\d\d)?$/i;
+// "Week 1:" and "Mon-Fri" add nothing to the dates. Other weekday ranges restrict them, so they stay.
+const LABEL_PATTERN = /^(?:week|session) \d+:|\bm(?:on(?:day)?)?\.? ?- ?f(?:ri(?:day)?)?\b\.?/g;
+
+const MERIDIEM = String.raw` ?[ap]\.?(?:m\.?)?`;
+const TIME = String.raw`(?<time>\d\d?(?::\d\d){1,2}(?:${MERIDIEM})?|\d\d?${MERIDIEM})`;
+const ZONE = String.raw`(?<zone>z| utc|[+-]\d\d:?\d\d)`;
+const TIME_PATTERN = new RegExp(String.raw`(?: at | |t)${TIME}(?:\.\d+)?${ZONE}?$`, 'i');
+const MIDNIGHT_PATTERN = /^0?0:00|^12(?::00)* ?a/i;
 
 function normalizeDateText(text: string): string {
   return normalizeDashes(text.toLowerCase())
     .replace(TIME_PATTERN, '')
+    .replace(LABEL_PATTERN, '')
     .replace(WEEKDAY_PATTERN, '')
     .replace(ORDINAL_SUFFIX_PATTERN, '')
     .replace(/(?:[ ,()]|(?<=[a-z])\.)+/g, ' ')
@@ -58,7 +65,7 @@ function normalizeDateText(text: string): string {
 
 function matchDateParts(dateText: string): DateParts | undefined {
   // A date cell that lost its format holds the number of days since Excel's epoch.
-  if (/^\d{5}$/.test(dateText)) {
+  if (/^\d{5}(?:\.\d+)?$/.test(dateText)) {
     const date = new Date(EXCEL_EPOCH_MS + Number(dateText) * millisecondsInDay);
     return matchDateParts(date.toISOString().slice(0, 10));
   }
@@ -95,7 +102,7 @@ export function parseDate(text: string): CalendarDate {
 /** Returns the "9:00 AM" of "6/21/2027 9:00 AM", or '' for midnight or a time with a zone. */
 export function extractLocalTime(text: string): string {
   const { time = '', zone } = TIME_PATTERN.exec(text)?.groups ?? {};
-  return zone || /^0?0:00|^12:00(?::00)? ?am/i.test(time) ? '' : time;
+  return zone || MIDNIGHT_PATTERN.test(time) ? '' : time;
 }
 
 export function createDateRange(startDate: CalendarDate, endDate: CalendarDate): DateRange {
@@ -122,7 +129,9 @@ export function parseDateRange(text: string): DateRange {
   for (const { 0: separator, index } of rangeText.matchAll(RANGE_SEPARATOR_PATTERN)) {
     const start = matchDateParts(rangeText.slice(0, index).trim());
     const end = matchDateParts(rangeText.slice(index + separator.length).trim());
-    if (start && end) {
+    // The end of "7/6/2027 - 8/2027" may be a month.
+    const isEndAmbiguous = start?.year && end?.year && !end.month;
+    if (start && end && !isEndAmbiguous) {
       return createDateRange(
         buildDate({
           year: start.year ?? end.year,

@@ -3,6 +3,7 @@ import { minutesInDay } from 'date-fns/constants';
 const TWELVE_HOUR_PATTERN = /^(0?[1-9]|1[0-2])(?:[:.]([0-5]\d))?(?::\d\d)? ?([ap])\.?(?:m\.?)?$/i;
 // Excludes 1:00 to 7:59, which without AM or PM may be in the afternoon or evening.
 const TWENTY_FOUR_HOUR_PATTERN = /^(0[6-9]|[89]|1\d|2[0-3]):([0-5]\d)(?::\d\d)?$/;
+const NOON_PATTERN = /^(?:12(?::00)? ?)?noon$/i;
 // A time cell that lost its format holds a fraction of a day.
 const DAY_FRACTION_PATTERN = /^0[.,](\d+)$/;
 
@@ -13,7 +14,7 @@ export function formatTime(minuteOfDay: number): string {
 }
 
 function parseMinuteOfDay(text: string): number | undefined {
-  if (text.toLowerCase() === 'noon') {
+  if (NOON_PATTERN.test(text)) {
     return minutesInDay / 2;
   }
   const [, fractionDigits] = DAY_FRACTION_PATTERN.exec(text) ?? [];
@@ -30,10 +31,28 @@ function parseMinuteOfDay(text: string): number | undefined {
   return hour * 60 + Number(minuteText);
 }
 
+function normalizeTime(text: string): string {
+  const minuteOfDay = parseMinuteOfDay(text);
+  return minuteOfDay === undefined ? text : formatTime(minuteOfDay);
+}
+
 /** Returns "9:00 AM - 4:00 PM". If either time has no single reading, both stay as typed. */
 export function joinTimes(startText: string, endText: string): string {
-  const texts = [startText, endText].filter(Boolean);
-  const minutes = texts.map(parseMinuteOfDay);
-  const times = minutes.every(minute => minute !== undefined) ? minutes.map(formatTime) : texts;
-  return times.length === 1 ? `${startText ? 'Starts' : 'Ends'} ${times[0]}` : times.join(' - ');
+  if (!startText) {
+    return endText && `Ends ${normalizeTime(endText)}`;
+  }
+  if (!endText) {
+    return `Starts ${normalizeTime(startText)}`;
+  }
+  const startMinute = parseMinuteOfDay(startText);
+  const endMinute = parseMinuteOfDay(endText);
+  if (
+    startMinute === undefined ||
+    endMinute === undefined ||
+    // After "6:00 PM", "8:30" is not on a 24-hour clock.
+    (endMinute <= startMinute && TWENTY_FOUR_HOUR_PATTERN.test(endText))
+  ) {
+    return `${startText} - ${endText}`;
+  }
+  return `${formatTime(startMinute)} - ${formatTime(endMinute)}`;
 }

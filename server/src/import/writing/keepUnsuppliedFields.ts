@@ -2,13 +2,30 @@ import type { Field } from '../fields';
 import { normalizeTown } from '../parsing/gazetteer';
 import type { CampContent } from './campContent';
 
-function hasSameAddress(left: CampContent, right: CampContent): boolean {
-  return (
-    left.address.toLowerCase() === right.address.toLowerCase() &&
-    normalizeTown(left.town) === normalizeTown(right.town) &&
-    left.state === right.state &&
-    left.zip === right.zip
-  );
+const ADDRESS_FIELDS = ['address', 'town', 'state', 'zip'] as const;
+
+/** Returns the stored location fields that the file lacks; none if the file moves the camp. */
+function getRetainedLocation(
+  listed: CampContent,
+  stored: CampContent,
+  suppliedFields: ReadonlySet<Field>,
+): Partial<CampContent> {
+  const hasMoved = ADDRESS_FIELDS.filter(
+    field => suppliedFields.has(field) && listed[field] && stored[field],
+  ).some(field => normalizeTown(listed[field]) !== normalizeTown(stored[field]));
+  if (hasMoved) {
+    return {};
+  }
+  const location: Partial<CampContent> =
+    suppliedFields.has('lat') || stored.is_location_approximate
+      ? {}
+      : { lat: stored.lat, lng: stored.lng, is_location_approximate: false };
+  for (const field of ADDRESS_FIELDS) {
+    if (!suppliedFields.has(field) && stored[field]) {
+      location[field] = stored[field];
+    }
+  }
+  return location;
 }
 
 /**
@@ -26,10 +43,10 @@ export function keepUnsuppliedFields(
 
   const storedSessionsById = new Map(stored.sessions.map(session => [session.id, session]));
   const hoursField = suppliedFields.has('start_time') ? 'start_time' : 'hours_text';
-  const content = {
+  return {
     ...listed,
+    ...getRetainedLocation(listed, stored, suppliedFields),
     activities: keepValue('activities', stored.activities) ?? listed.activities,
-    address: keepValue('address', stored.address) ?? listed.address,
     description: keepValue('description', stored.description) ?? listed.description,
     website_url: listed.website_url ?? keepValue('website_url', stored.website_url),
     sessions: listed.sessions.map(session => {
@@ -43,11 +60,4 @@ export function keepUnsuppliedFields(
       };
     }),
   };
-  const shouldKeepCoordinates =
-    !suppliedFields.has('lat') &&
-    !stored.is_location_approximate &&
-    hasSameAddress(content, stored);
-  return shouldKeepCoordinates
-    ? { ...content, lat: stored.lat, lng: stored.lng, is_location_approximate: false }
-    : content;
 }

@@ -1,3 +1,0 @@
-export { resolveZip } from '../zip/resolveZip';
-export { searchCamps } from './searchCamps';
-export { updateSearchIndex } from './updateSearchIndex';
