@@ -1,4 +1,5 @@
 import type { Session } from '@sunweeks/domain/camp';
+import { formatDollars } from '@sunweeks/domain/prices';
 import {
   drawBoolean,
   drawElement,
@@ -41,23 +42,21 @@ const DAY_SCHEDULES: Weighted<DailySchedule>[] = [
   { weight: 3, value: { hoursTexts: [null], priceFactor: 1 } },
 ];
 
-const dollarFormat = new Intl.NumberFormat('en-US');
-
 /** Rounds to a multiple of $5. */
-function formatDollars(dollars: number): string {
-  return `$${dollarFormat.format(Math.round(dollars / 5) * 5)}`;
+function formatRoundedDollars(dollars: number): string {
+  return formatDollars(Math.round(dollars / 5) * 5);
 }
 
 const PRICE_FORMATTERS: Weighted<PriceFormatter>[] = [
-  { weight: 76, value: price => formatDollars(price.sessionDollars) },
-  { weight: 7, value: price => `${formatDollars(price.weekDollars)}/week` },
-  { weight: 4, value: price => `${formatDollars(price.sessionDollars)} per session` },
+  { weight: 76, value: price => formatRoundedDollars(price.sessionDollars) },
+  { weight: 7, value: price => `${formatRoundedDollars(price.weekDollars)}/week` },
+  { weight: 4, value: price => `${formatRoundedDollars(price.sessionDollars)} per session` },
   {
     weight: 4,
     value: ({ sessionDollars }) =>
-      `${formatDollars(sessionDollars)} members, ${formatDollars(sessionDollars * 1.15)} others`,
+      `${formatRoundedDollars(sessionDollars)} members, ${formatRoundedDollars(sessionDollars * 1.15)} others`,
   },
-  { weight: 2, value: price => `${formatDollars(price.weekDollars / WEEKDAY_COUNT)} a day` },
+  { weight: 2, value: price => `${formatRoundedDollars(price.weekDollars / WEEKDAY_COUNT)} a day` },
   { weight: 2, value: () => 'Sliding scale' },
   { weight: 5, value: () => null },
 ];

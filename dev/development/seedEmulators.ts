@@ -1,3 +1,4 @@
+import { formatCount } from '@sunweeks/domain/textFormatting';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getComingSummerYear } from '../catalog/comingSummer';
@@ -13,7 +14,7 @@ async function seedEmulators(): Promise<void> {
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID });
   const year = getComingSummerYear();
   const camps = generateFictionalCatalog({ year });
-  console.log(`Writing and indexing ${camps.length.toLocaleString('en-US')} camps…`);
+  console.log(`Writing and indexing ${formatCount(camps.length, 'camp')}…`);
   await seedCatalog(getFirestore(app), camps);
   console.log('Creating the test login…');
   await seedAccount(app, buildTestAccountSeed(year));

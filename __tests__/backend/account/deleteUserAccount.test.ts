@@ -12,6 +12,15 @@ function createServices() {
   };
 }
 
+async function deleteWithFailedRevocation() {
+  const { uid } = await createAccount();
+  const services = createServices();
+  services.appleClient.revokeAuthorization.mockRejectedValue(new Error('invalid_grant'));
+  jest.spyOn(logger, 'error').mockImplementation();
+  await deleteUserAccount(services, uid, { apple_authorization_code: 'expired-code' });
+  return uid;
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('deleteUserAccount', () => {
@@ -33,16 +42,18 @@ describe('deleteUserAccount', () => {
     expect(services.appleClient.revokeAuthorization).not.toHaveBeenCalled();
   });
 
-  it('logs a failed revocation and still deletes the account', async () => {
-    const { uid } = await createAccount();
-    const services = createServices();
-    const revocationError = new Error('invalid_grant');
-    services.appleClient.revokeAuthorization.mockRejectedValue(revocationError);
-    const logError = jest.spyOn(logger, 'error').mockImplementation();
+  it('logs a failed revocation', async () => {
+    await deleteWithFailedRevocation();
 
-    await deleteUserAccount(services, uid, { apple_authorization_code: 'expired-code' });
+    expect(logger.error).toHaveBeenCalledWith(
+      'Apple token revocation failed',
+      new Error('invalid_grant'),
+    );
+  });
 
-    expect(logError).toHaveBeenCalledWith('Apple token revocation failed', revocationError);
+  it('deletes the account after a failed revocation', async () => {
+    const uid = await deleteWithFailedRevocation();
+
     expect(await hasAuthUser(uid)).toBe(false);
   });
 

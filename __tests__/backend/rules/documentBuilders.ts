@@ -1,5 +1,5 @@
 export const EARLIER_TIME = new Date('2026-03-01T11:59:59.999Z');
-export const STORED_TIME = new Date('2026-03-01T12:00:00.000Z');
+const STORED_TIME = new Date('2026-03-01T12:00:00.000Z');
 export const LATER_TIME = new Date('2026-03-01T12:00:00.001Z');
 
 export function buildProfile(overrides = {}) {

@@ -6,7 +6,7 @@ import { DEFAULT_REQUEST } from './searchInMemory';
 
 /** Returns the id of an empty emulator project, in which no trigger runs. */
 export function createProjectId(): string {
-  return `demo-search-${randomUUID().slice(0, 8)}`;
+  return `demo-sunweeks-${randomUUID().slice(0, 8)}`;
 }
 
 /** Searches the index of `firestore` as a new function instance does. */

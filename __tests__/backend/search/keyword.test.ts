@@ -22,6 +22,12 @@ describe('exact matching', () => {
     expect(listCampIds(await searchInMemory(camps, { keyword }))).toEqual(['match']);
   });
 
+  it('matches "mclean" to the postal spelling "Mc Lean"', async () => {
+    const camps = [buildCamp({ id: 'match', town: 'Mc Lean' }), buildCamp()];
+
+    expect(listCampIds(await searchInMemory(camps, { keyword: 'mclean' }))).toEqual(['match']);
+  });
+
   it.each([
     ['soc', 'Soccer Stars'],
     ['STARS soccer', 'Soccer Stars'],

@@ -33,7 +33,11 @@ export interface KeywordResult {
 function getSearchText({ camp }: NearbyCamp): string {
   let searchText = searchTextByCamp.get(camp);
   if (searchText === undefined) {
-    const text = [camp.name, ...camp.activities, camp.town, camp.description].join(' ');
+    // The ZIP table spells McLean as "Mc Lean", and DeKalb as "De Kalb".
+    const unspacedTown = camp.town.replaceAll(' ', '');
+    const text = [camp.name, ...camp.activities, camp.town, unspacedTown, camp.description].join(
+      ' ',
+    );
     searchText = ['', ...listSearchableWords(text)].join(WORD_SEPARATOR);
     searchTextByCamp.set(camp, searchText);
   }

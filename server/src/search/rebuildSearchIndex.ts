@@ -1,5 +1,6 @@
-import { GrpcStatus, type Firestore, type Timestamp } from 'firebase-admin/firestore';
+import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
+import { isWriteConflict } from '../firestore/isWriteConflict';
 import {
   createVersionData,
   getCellVersionReference,
@@ -15,12 +16,6 @@ import { scanCamps, streamDocuments } from './scanCamps';
 import { getShardCellId } from './shards';
 
 const MAX_CONCURRENT_CELL_WRITES = 8;
-
-const WRITE_CONFLICT_CODES: unknown[] = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-];
 
 export interface ReindexSummary {
   /** The number of valid, active camps. */
@@ -57,7 +52,7 @@ async function writeScannedCell(
   try {
     await batch.commit();
   } catch (error) {
-    if (!WRITE_CONFLICT_CODES.includes((error as { code?: unknown }).code)) {
+    if (!isWriteConflict(error)) {
       throw error;
     }
     await rebuildCell(firestore, replacement.cellId);

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import {
   FieldPath,
   FieldValue,
-  GrpcStatus,
   type DocumentData,
   type DocumentSnapshot,
   type Firestore,
   type WriteBatch,
 } from 'firebase-admin/firestore';
 import pMap from 'p-map';
+import { isWriteConflict } from '../../firestore/isWriteConflict';
 import type { WriteOptions } from '../options';
 import type { ListedCamp, Listing } from '../parsing/parseListing';
 import { planCampWrite, type CampOutcome } from './planCampWrite';
@@ -17,12 +17,6 @@ import { planCampWrite, type CampOutcome } from './planCampWrite';
 const BATCH_SIZE = 32;
 const CONCURRENT_BATCH_COUNT = 8;
 const MAX_ATTEMPT_COUNT = 5;
-/** The errors of a write whose document was created, changed or deleted since it was read. */
-const CONFLICT_CODES: unknown[] = [
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
 
 interface ImportRun {
   firestore: Firestore;
@@ -51,10 +45,6 @@ function addConditionalWrite(
   });
 }
 
-function isConflict(error: unknown): boolean {
-  return CONFLICT_CODES.includes((error as { code?: unknown }).code);
-}
-
 async function writeBatch(
   run: ImportRun,
   camps: ListedCamp[],
@@ -77,7 +67,7 @@ async function writeBatch(
       await batch.commit();
     } catch (error) {
       // A batch is atomic, so nothing was written. The next attempt reads the concurrent change.
-      if (isConflict(error) && attemptNumber < MAX_ATTEMPT_COUNT) {
+      if (isWriteConflict(error) && attemptNumber < MAX_ATTEMPT_COUNT) {
         return writeBatch(run, camps, attemptNumber + 1);
       }
       throw error;
