@@ -57,5 +57,5 @@ export function ZipField({
 }
 
 const styles = StyleSheet.create({
-  status: { maxWidth: '62%', paddingRight: 14 },
+  status: { maxWidth: '62%', paddingVertical: 3, paddingRight: 14 },
 });
