@@ -12,7 +12,7 @@ export interface NetworkProxy {
   close(): void;
 }
 
-/** Starts a loopback TCP proxy in front of one emulator, so that one device can lose its network. */
+/** Starts a TCP proxy in front of an HTTP emulator, so that one device can lose its network. */
 export async function startNetworkProxy(targetPort: number): Promise<NetworkProxy> {
   const openSockets = new Set<Socket>();
   let mode: ProxyMode = 'forward';

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, getApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
 import { createEmulatorServices } from '../../dev/emulators/createEmulatorServices';
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSettings';
 import { TEST_PORTS } from '../../dev/emulators/testPorts';
@@ -19,6 +18,8 @@ import {
 } from '../../src/store/selectors/syncSelectors';
 import type { AppDispatch, AppStore, RootState } from '../../src/store/storeTypes';
 import { waitForState } from '../../src/store/sync/observeStore';
+import { applyFirebaseNodeWorkarounds } from './firebaseNodeWorkarounds';
+import { startGrpcProxy } from './grpcProxy';
 import { startNetworkProxy, type NetworkProxy, type ProxyMode } from './networkProxy';
 
 export interface TestDeviceOptions {
@@ -29,19 +30,9 @@ export interface TestDeviceOptions {
 type Proxies = Record<'auth' | 'firestore' | 'functions', NetworkProxy>;
 
 const WAIT_TIMEOUT_MS = 30_000;
-const AUTH_REQUEST_TIMEOUT_MS = 30_000;
 const openDevices = new Set<TestDevice>();
 
-// Firestore logs every dropped connection, which these devices cause on purpose.
-setLogLevel('silent');
-
-// Auth never clears its request timer of 30 s or more after a failed fetch, so Jest would not exit.
-globalThis.setTimeout = new Proxy(setTimeout, {
-  apply(target, _this, timerArguments: Parameters<typeof setTimeout>) {
-    const timer = target(...timerArguments);
-    return (timerArguments[1] ?? 0) >= AUTH_REQUEST_TIMEOUT_MS ? timer.unref() : timer;
-  },
-});
+applyFirebaseNodeWorkarounds();
 
 afterEach(async () => {
   await Promise.all([...openDevices].map(device => device.dispose()));
@@ -109,8 +100,6 @@ export class TestDevice {
   /** Airplane mode: cuts all traffic and tells the app. */
   goOffline(): void {
     this.setNetworkMode('reset');
-    // After a reset, Node's gRPC transport waits seconds to reconnect, unlike a phone's transport.
-    this.proxies.firestore.setMode('stall');
     this.services.connectivity.setOnline(false);
   }
 
@@ -170,7 +159,7 @@ export async function createTestDevice({
 }: TestDeviceOptions = {}): Promise<TestDevice> {
   const proxies = {
     auth: await startNetworkProxy(TEST_PORTS.auth),
-    firestore: await startNetworkProxy(TEST_PORTS.firestore),
+    firestore: await startGrpcProxy(TEST_PORTS.firestore),
     functions: await startNetworkProxy(TEST_PORTS.functions),
   };
   const fakes = createFakeDeviceServices(currentDate);

@@ -1,5 +1,3 @@
-import { disableNetwork, getFirestore } from 'firebase/firestore';
-import { getApp } from 'firebase/app';
 import { selectAppPhase } from '../../../src/store/selectors/authSelectors';
 import { selectCachedCamp } from '../../../src/store/selectors/campSelectors';
 import {
@@ -146,8 +144,6 @@ describe('an offline start', () => {
     await device.restart();
     await device.waitUntil(state => state.auth.hasAuthStarted);
 
-    // The SDK would otherwise take 10 s to conclude that it is offline.
-    await disableNetwork(getFirestore(getApp(device.appName)));
     // The SDK answers in order, so the listeners have fired when this read fails.
     await expect(device.services.userData.isAccountDeleted(uid)).rejects.toThrow('offline');
 

@@ -1,0 +1,101 @@
+import { once } from 'node:events';
+import {
+  connect,
+  constants,
+  createServer,
+  type IncomingHttpHeaders,
+  type ServerHttp2Stream,
+} from 'node:http2';
+import type { AddressInfo } from 'node:net';
+import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSettings';
+import { forwardListenRequests } from './listenTargets';
+import type { NetworkProxy, ProxyMode } from './networkProxy';
+
+const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen';
+/** Outlasts any commit that was already notifying the stream's listeners. No test waits for it. */
+const END_STREAM_DELAY_MS = 5000;
+
+/** Firestore treats a cancelled call like a lost connection. */
+function cancelStream(stream: ServerHttp2Stream) {
+  stream.close(constants.NGHTTP2_CANCEL);
+}
+
+/**
+ * Starts a proxy that cuts Firestore's calls on the device's side only. When a stream with active
+ * listeners closes during any client's commit, the emulator fails that commit and stops notifying
+ * the other listeners. This proxy therefore removes the listeners first, and ends the stream later.
+ */
+export async function startGrpcProxy(targetPort: number): Promise<NetworkProxy> {
+  const openStreams = new Map<ServerHttp2Stream, IncomingHttpHeaders>();
+  let targetSession: ReturnType<typeof connect> | undefined;
+  let mode: ProxyMode = 'forward';
+
+  function forwardStream(headers: IncomingHttpHeaders, stream: ServerHttp2Stream) {
+    // A session's error also reaches each of its streams, which is where it is handled.
+    targetSession ??= connect(`http://${LOOPBACK_HOST}:${targetPort}`).on('error', () => {});
+    const targetStream = targetSession.request(headers);
+    let trailers: IncomingHttpHeaders = {};
+    targetStream.on('error', () => cancelStream(stream));
+    targetStream.on('trailers', receivedTrailers => (trailers = receivedTrailers));
+    targetStream.on('response', responseHeaders => {
+      if (stream.closed) {
+        return;
+      }
+      if ('grpc-status' in responseHeaders) {
+        stream.respond(responseHeaders, { endStream: true });
+      } else {
+        stream.respond(responseHeaders, { waitForTrailers: true });
+        targetStream.pipe(stream);
+      }
+    });
+    stream.on('wantTrailers', () => stream.sendTrailers(trailers));
+    stream.on('close', () => {
+      targetStream.unpipe().resume();
+      setTimeout(() => targetStream.end(), END_STREAM_DELAY_MS).unref();
+    });
+    if (headers[':path'] === LISTEN_PATH) {
+      forwardListenRequests(stream, targetStream);
+      stream.on('end', () => stream.destroy());
+    } else {
+      stream.pipe(targetStream);
+    }
+  }
+
+  function closeStreams() {
+    [...openStreams.keys()].forEach(cancelStream);
+    openStreams.clear();
+  }
+
+  const server = createServer().on('stream', (stream: ServerHttp2Stream, headers) => {
+    openStreams.set(stream, headers);
+    stream.on('error', () => stream.destroy());
+    stream.on('close', () => openStreams.delete(stream));
+    if (mode === 'forward') {
+      forwardStream(headers, stream);
+    } else if (mode === 'reset') {
+      closeStreams();
+    }
+  });
+  // The gRPC client keeps an idle connection for some seconds, which must not keep Jest running.
+  server.on('session', session => session.unref());
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    setMode(nextMode) {
+      if (nextMode !== 'forward') {
+        closeStreams();
+      } else if (mode === 'stall') {
+        openStreams.forEach(forwardStream);
+      }
+      mode = nextMode;
+    },
+    close() {
+      mode = 'reset';
+      server.close();
+      closeStreams();
+      targetSession?.unref();
+      targetSession?.close();
+    },
+  };
+}
