@@ -59,12 +59,13 @@ function findUsedRange(xml: string): SheetMetadata['usedRange'] {
 }
 
 export function parseSheetMetadata({ name, xml, relationshipTargets }: SheetPart): SheetMetadata {
+  const xmlAfterCells = xml.slice(xml.lastIndexOf('sheetData>'));
   return {
     name,
     usedRange: findUsedRange(xml),
-    mergedRanges: listElements(xml, 'mergeCell').map(({ ref }) => parseColumnRange(ref)),
+    mergedRanges: listElements(xmlAfterCells, 'mergeCell').map(({ ref }) => parseColumnRange(ref)),
     // Excel stores the fragment of a URL separately, as `location`.
-    hyperlinks: listElements(xml, 'hyperlink').map(({ ref, id = '', location }) => ({
+    hyperlinks: listElements(xmlAfterCells, 'hyperlink').map(({ ref, id = '', location }) => ({
       range: parseColumnRange(ref),
       target: `${relationshipTargets.get(id) ?? ''}${location ? `#${location}` : ''}`,
     })),
