@@ -27,7 +27,7 @@ describe('location', () => {
   });
 
   it.each([
-    ['MCLEAN', 'Virginia', 'Mc Lean'],
+    ['MC LEAN', 'Virginia', 'McLean'],
     ['Mt. Vernon', 'va', 'Mount Vernon'],
     ['Ft Worth', 'TX', 'Fort Worth'],
     ['Winston-Salem', 'N.C.', 'Winston Salem'],

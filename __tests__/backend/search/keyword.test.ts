@@ -22,10 +22,10 @@ describe('exact matching', () => {
     expect(listCampIds(await searchInMemory(camps, { keyword }))).toEqual(['match']);
   });
 
-  it('matches "mclean" to the postal spelling "Mc Lean"', async () => {
-    const camps = [buildCamp({ id: 'match', town: 'Mc Lean' }), buildCamp()];
+  it('matches "dekalb" to the postal spelling "De Kalb"', async () => {
+    const camps = [buildCamp({ id: 'match', town: 'De Kalb' }), buildCamp()];
 
-    expect(listCampIds(await searchInMemory(camps, { keyword: 'mclean' }))).toEqual(['match']);
+    expect(listCampIds(await searchInMemory(camps, { keyword: 'dekalb' }))).toEqual(['match']);
   });
 
   it.each([

@@ -33,7 +33,7 @@ export interface KeywordResult {
 function getSearchText({ camp }: NearbyCamp): string {
   let searchText = searchTextByCamp.get(camp);
   if (searchText === undefined) {
-    // The ZIP table spells McLean as "Mc Lean", and DeKalb as "De Kalb".
+    // The ZIP table spells DeKalb as "De Kalb".
     const unspacedTown = camp.town.replaceAll(' ', '');
     const text = [camp.name, ...camp.activities, camp.town, unspacedTown, camp.description].join(
       ' ',

@@ -15,7 +15,9 @@ async function readZipTable(): Promise<ZipTable> {
     // A latitude of 0 marks a ZIP that has no known centroid.
     if (country === 'US' && latitude !== 0) {
       const lng = CORRECTED_LONGITUDES.get(zip) ?? longitude;
-      zipTable.set(zip, { zip, lat: latitude, lng, town: city, state });
+      // Postal data spells McLean as "Mc Lean".
+      const town = city.replace(/\bMc /, 'Mc');
+      zipTable.set(zip, { zip, lat: latitude, lng, town, state });
     }
   }
   return zipTable;
