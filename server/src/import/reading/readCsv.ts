@@ -12,10 +12,8 @@ const PARSER_OPTIONS = { newline: '\n', fastMode: false } as const;
 const SEPARATOR_HINT_PATTERN = /^"?sep=."?\n/i;
 
 function decodeText(bytes: Uint8Array): string {
-  // Excel's "Unicode Text" is UTF-16 with a byte order mark. A legacy code page has no such mark.
-  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'utf-8';
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
     throw new ImportError('The file is not UTF-8 text. Save it as "CSV UTF-8" or as XLSX.', {
       cause: error,
