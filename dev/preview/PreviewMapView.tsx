@@ -10,7 +10,8 @@ import {
   type MapPoint,
 } from '../../src/utils/mapProjection';
 
-const RING_DISTANCES_MILES = [0.25, 0.5, 1, 2, ...SEARCH_DISTANCES_MILES];
+/** Widest first, so that no ring's fill covers another's label. */
+const RING_DISTANCES_MILES = [0.25, 0.5, 1, 2, ...SEARCH_DISTANCES_MILES].reverse();
 const MIN_RING_RADIUS = 30;
 const IDLE_DELAY_MS = 100;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
@@ -82,7 +83,7 @@ export function PreviewMapView({
       >
         {rings.map(({ miles, radius }) => (
           <g key={miles} transform={`translate(${ringPoint.x} ${ringPoint.y})`}>
-            <circle r={radius} fill="#B9DDB0" fillOpacity={0.12} stroke="#FFFFFF" strokeWidth={3} />
+            <circle r={radius} fill="#B9DDB0" fillOpacity={0.06} stroke="#FFFFFF" strokeWidth={3} />
             <text y={-radius - 5} textAnchor="middle" fontSize={11} fill="#5B687C">
               {isInteractive ? `${miles} mi` : ''}
             </text>

@@ -31,7 +31,7 @@ export function useAutomaticSearch(): void {
     useCallback(() => {
       if (hasRefreshFailed) {
         showSnackbar({
-          message: "We couldn't refresh these results.",
+          message: "Couldn't refresh these results.",
           action: { label: 'Retry', onPress: () => void dispatch(loadFirstPage()) },
         });
       }

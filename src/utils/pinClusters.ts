@@ -7,7 +7,7 @@ import { getVisibleBounds, type MapSize } from './mapProjection';
 
 /** Each marker is a native view, of which Mapbox advises at most 100. */
 const MAX_MARKER_COUNT = 80;
-const CLUSTER_RADIUS_POINTS = 56;
+const CLUSTER_RADIUS_POINTS = 52;
 
 /** Pins that still cluster at this zoom are within about 50 metres, and count as one venue. */
 const MAX_CLUSTER_ZOOM = 16;
@@ -66,7 +66,7 @@ export function listPinGroups(index: PinIndex, camera: MapCamera, size: MapSize)
     width: size.width + margin,
     height: size.height + margin,
   });
-  let zoom = Math.min(Math.floor(camera.zoom), MAX_CLUSTER_ZOOM);
+  let zoom = Math.min(Math.round(camera.zoom), MAX_CLUSTER_ZOOM);
   let features = index.getClusters(bounds, zoom);
   while (features.length > MAX_MARKER_COUNT && zoom > 0) {
     zoom -= 1;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { waitForHeadingRemoval } from '../../support/accountActions';
 import { buildSession } from '../../support/campBuilders';
 import { fillField, pressControl, renderSignedInApp } from '../../support/renderApp';
 import { readServerDocuments, type TestAccountOptions } from '../../support/testAccount';
@@ -158,6 +159,18 @@ describe('the filter sheet', () => {
 
     await screen.findByRole('button', { name: 'Show 1 camp' });
     expect(listCardNames()).toEqual(ALL_NAMES);
+  });
+
+  it('discards its draft when it is closed', async () => {
+    await renderSearch();
+    await pressControl('Filters');
+    await pressControl('Municipal', 'radio');
+
+    await pressControl('Close');
+    await waitForHeadingRemoval('Filters');
+    await pressControl('Filters');
+
+    expect(screen.getByRole('radio', { name: 'Anyone' })).toBeChecked();
   });
 
   it('finds the camps that take every selected child', async () => {

@@ -33,10 +33,14 @@ export function buildNumberedCamps(location: SearchLocation, campCount: number) 
   );
 }
 
-/** Also starts `searchCamps`, whose cold start on a busy machine can exceed the app's timeout. */
+/** Also starts the callables, whose cold start on a busy machine can exceed the app's timeout. */
 export async function seedSearchableCamps(camps: Camp[]) {
   const request = { lat: 0, lng: 0, distance_miles: 5, page: 1 };
-  await callFunction('searchCamps', request, await createSignedInUser());
+  const user = await createSignedInUser();
+  await Promise.all([
+    callFunction('searchCamps', request, user),
+    callFunction('resolveZip', { zip: '55401' }, user),
+  ]);
   await seedCamps(camps);
 }
 

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { MapViewProps } from '../../../src/services/mapView';
 import { ServiceError } from '../../../src/services/serviceError';
@@ -135,6 +135,18 @@ it('offers the list when the map has no token or tiles', async () => {
   await act(async () => fireEvent(screen.getByTestId('map'), 'unavailable'));
   await screen.findByText("The map isn't available right now");
   await pressControl('Show the list');
+
+  expect(screen.getByText('23 camps')).toBeOnTheScreen();
+});
+
+it("returns to the list with Android's back button", async () => {
+  await renderSearch();
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressControl('Map');
+  platform.restore();
+
+  await act(async () => addEventListener.mock.lastCall[1]());
 
   expect(screen.getByText('23 camps')).toBeOnTheScreen();
 });

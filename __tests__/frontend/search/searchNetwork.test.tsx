@@ -91,6 +91,16 @@ describe('paging', () => {
     expect(Object.is(await screen.findByLabelText('Search results'), list)).toBe(true);
     expect(countLoadedCamps()).toBe(25);
   });
+
+  it('starts a new list, at the top, for a new query', async () => {
+    await renderSearch();
+    const list = screen.getByLabelText('Search results');
+
+    await pressControl('Mia, 4', 'radio');
+
+    await expectCardNames(['Tiny Tots']);
+    expect(Object.is(screen.getByLabelText('Search results'), list)).toBe(false);
+  });
 });
 
 describe('a failed search', () => {
@@ -120,7 +130,7 @@ describe('a failed search', () => {
 
     await pullToRefresh();
 
-    await screen.findByText("We couldn't refresh these results.");
+    await screen.findByText("Couldn't refresh these results.");
     expect(countLoadedCamps()).toBe(20);
   });
 });

@@ -3,6 +3,7 @@ import { MAX_PIN_COUNT, type SearchResponse } from '@sunweeks/domain/search';
 import type { PreviewPage } from '../../browser/PreviewPage';
 import type { Scenario } from '../scenario';
 import { MINIMAL_CAMP } from '../worstContent';
+import { waitForResults } from './waitForResults';
 
 const VENUE_LOCATION = { zip: '57701', lat: 44.1415, lng: -103.2052 };
 const VENUE_CAMP_COUNT = 88;
@@ -16,7 +17,7 @@ function listVenueCamps(): Camp[] {
   }));
 }
 
-/** Seeding more camps than the map has pins for would occupy the emulator with their triggers. */
+/** The screenshots' catalog has fewer camps than the map's limit of pins. */
 async function overrideTotalCount({ page }: PreviewPage, totalCount: number): Promise<void> {
   await page.route(/searchCamps/, async route => {
     const response = await route.fetch();
@@ -31,12 +32,16 @@ export const mapScenarios: Scenario[] = [
     deviceNames: ['standard', 'small'],
     async run({ preview, openAccount, captureScreen }) {
       await openAccount();
+      await waitForResults(preview);
       await preview.pressControl('Map');
       await preview.getControl(/^Zoom in on/).waitFor();
       await captureScreen('clusters');
       await preview.fillField('Search camps', 'rocket');
       await preview.page.getByText(/^\d{1,2} camps$/).waitFor({ state: 'attached' });
-      await preview.pressControl(/^\w+ camp, /);
+      await captureScreen('keyword');
+      await preview.fillField('Search camps', 'riverfront rocket');
+      await preview.page.getByText(/^\d camps?$/).waitFor({ state: 'attached' });
+      await preview.pressControl('STEM camp, 0.6 mi');
       await captureScreen('card');
       await overrideTotalCount(preview, MAX_PIN_COUNT + 340);
       await preview.pressControl('Clear search');
@@ -49,11 +54,11 @@ export const mapScenarios: Scenario[] = [
     camps: listVenueCamps(),
     async run({ preview, openAccount, captureScreen }) {
       await openAccount({ location: VENUE_LOCATION });
-      await preview.waitForText('Nearest first');
+      await waitForResults(preview);
       await preview.stallRequests(/searchCamps/);
       await preview.pressControl('Map');
       await captureScreen('pins-loading');
-      await preview.waitForText(/couldn't put the camps/);
+      await preview.waitForText("We couldn't load the pins.");
       await captureScreen('pins-failure');
       await preview.restoreRequests();
       await preview.pressControl('Try again');
@@ -73,6 +78,7 @@ export const mapScenarios: Scenario[] = [
     name: 'search-map-no-token',
     async run({ preview, openAccount, captureScreen }) {
       await openAccount({}, { map: 'unavailable' });
+      await waitForResults(preview);
       await preview.pressControl('Map');
       await preview.waitForText("The map isn't available right now");
       await captureScreen('unavailable');

@@ -2,6 +2,7 @@ import type { PreviewPage } from '../../browser/PreviewPage';
 import type { Scenario } from '../scenario';
 import { TEN_CHILDREN, WORST_CONTENT_LOCATION } from '../worstContent';
 import { mapScenarios } from './mapScenarios';
+import { waitForResults } from './waitForResults';
 
 const SEARCH_URL_PATTERN = /searchCamps/;
 
@@ -26,6 +27,7 @@ export const searchScenarios: Scenario[] = [
     deviceNames: ['standard', 'small', 'large', 'large-text'],
     async run({ preview, openAccount, captureScreen }) {
       await openAccount();
+      await waitForResults(preview);
       await preview.pressControl('Ava, 11', 'radio');
       await preview.waitForText(/camps for Ava/);
       await captureScreen('results');
@@ -40,7 +42,7 @@ export const searchScenarios: Scenario[] = [
       await preview.pressControl(/Show \d+ camps/);
       await preview.page.getByLabel('Updating results').waitFor({ state: 'hidden' });
       await captureScreen('filtered');
-      await preview.fillField('Search camps', 'fencing');
+      await preview.fillField('Search camps', 'ballet');
       await preview.waitForText(/No camps match/);
       await captureScreen('no-match');
     },
@@ -49,6 +51,7 @@ export const searchScenarios: Scenario[] = [
     name: 'search-input',
     async run({ preview, openAccount, captureScreen }) {
       await openAccount({ children: [] });
+      await waitForResults(preview);
       await preview.fillField('Search camps', 'socer');
       await preview.waitForText('Showing close matches');
       await captureScreen('close-matches');
@@ -79,7 +82,7 @@ export const searchScenarios: Scenario[] = [
       await preview.waitForText('Search needs a connection');
       await captureScreen('offline-empty');
       await preview.setOffline(false);
-      await preview.waitForText('Nearest first');
+      await waitForResults(preview);
       await preview.setOffline(true);
       await preview.page
         .getByRole('button', { name: /^Save / })
@@ -104,7 +107,7 @@ export const searchScenarios: Scenario[] = [
     deviceNames: ['small', 'large-text'],
     async run({ preview, openAccount, captureScreen }) {
       await openAccount({ location: WORST_CONTENT_LOCATION, children: TEN_CHILDREN });
-      await preview.waitForText('Nearest first');
+      await waitForResults(preview);
       await preview.pressControl('Filters');
       await preview.pressControl(/^Maximiliana/, 'checkbox');
       await preview.pressControl('José, 8', 'checkbox');

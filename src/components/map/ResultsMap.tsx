@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_PIN_COUNT } from '@sunweeks/domain/search';
 import { formatCount, formatInteger } from '@sunweeks/domain/textFormatting';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { SearchResults } from '../../store/search/searchResults';
 import { selectIsOnline } from '../../store/selectors/deviceSelectors';
 import {
@@ -41,6 +42,12 @@ export function ResultsMap({ results }: { results: SearchResults }): ReactElemen
   // A change of connection gives tiles that failed another attempt.
   useEffect(() => () => setIsUnavailable(false), [isOnline]);
 
+  function showList(): void {
+    dispatch(viewModeChanged('list'));
+  }
+
+  useBackButton(showList);
+
   if (isUnavailable || (!isOnline && pins === null)) {
     return (
       <ScrollableState>
@@ -48,7 +55,7 @@ export function ResultsMap({ results }: { results: SearchResults }): ReactElemen
           artwork="outdoor"
           title={isOnline ? "The map isn't available right now" : 'The map needs a connection'}
           message="Your results are in the list, nearest first."
-          actions={[{ label: 'Show the list', onPress: () => dispatch(viewModeChanged('list')) }]}
+          actions={[{ label: 'Show the list', onPress: showList }]}
         />
       </ScrollableState>
     );
@@ -66,7 +73,7 @@ export function ResultsMap({ results }: { results: SearchResults }): ReactElemen
             variant="danger"
             action={{ label: 'Try again', onPress: () => void dispatch(loadPins()) }}
           >
-            We couldn't put the camps on the map.
+            We couldn't load the pins.
           </Notice>
         )}
         {pins === null && !hasFailed && (

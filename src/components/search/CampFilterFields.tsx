@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ACTIVITIES, OPERATOR_TYPES } from '@sunweeks/domain/camp';
 import type { SearchFilters } from '@sunweeks/domain/searchQuery';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectChildren } from '../../store/selectors/documentSelectors';
 import { toggleItem } from '../../utils/toggleItem';
 import { ACTIVITY_PRESENTATIONS, OPERATOR_TYPE_LABELS } from '../camp/campPresentation';
 import { Chip } from '../common/Chip';
@@ -28,17 +30,20 @@ interface CampFilterFieldsProps {
 
 /** The filter sheet's sections other than the search area. */
 export function CampFilterFields({ filters, onChange }: CampFilterFieldsProps): ReactElement {
+  const hasChildren = useAppSelector(state => selectChildren(state).length > 0);
   return (
     <>
-      <FilterSection title={filters.childIds.length > 1 ? "Who's going together" : "Who's going"}>
-        <ChipGroup>
-          <AgeChips
-            role="checkbox"
-            childIds={filters.childIds}
-            onChange={childIds => onChange({ childIds })}
-          />
-        </ChipGroup>
-      </FilterSection>
+      {hasChildren && (
+        <FilterSection title={filters.childIds.length > 1 ? "Who's going together" : "Who's going"}>
+          <ChipGroup>
+            <AgeChips
+              role="checkbox"
+              childIds={filters.childIds}
+              onChange={childIds => onChange({ childIds })}
+            />
+          </ChipGroup>
+        </FilterSection>
+      )}
       <FilterSection title="Activity">
         <ChipGroup>
           {ACTIVITIES.map(activity => (

@@ -12,7 +12,7 @@ interface FilterSectionProps extends PropsWithChildren {
 
 export function FilterSection({ title, action, children }: FilterSectionProps): ReactElement {
   return (
-    <View>
+    <View style={styles.section}>
       <View style={styles.header}>
         <AppText role="heading" variant="cardTitle" style={styles.title}>
           {title}
@@ -25,6 +25,7 @@ export function FilterSection({ title, action, children }: FilterSectionProps): 
 }
 
 const styles = StyleSheet.create({
+  section: { gap: 2 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1, paddingTop: 2, paddingBottom: 6 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -54,6 +54,7 @@ export function FilterSheet({ query, context, onHidden }: FilterSheetProps): Rea
     <Sheet
       isVisible={isOpen && isOnline}
       title="Filters"
+      subtitle={query.filters.keyword === '' ? undefined : `For “${query.filters.keyword}”`}
       headerAction={<TextButton label="Clear all" onPress={draft.clearFilters} />}
       footer={
         <Button

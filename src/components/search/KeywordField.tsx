@@ -57,7 +57,7 @@ export function KeywordField({ keyword, isDisabled }: KeywordFieldProps): ReactE
         role="searchbox"
         aria-label="Search camps"
         aria-disabled={isDisabled}
-        placeholder="Soccer, robotics, a name…"
+        placeholder="Soccer, art, a name…"
         placeholderTextColor={colors.secondaryText}
         value={isDisabled ? keyword : text}
         editable={!isDisabled}
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignSelf: 'stretch',
     paddingLeft: spacing.md + ICON_SIZE + 6,
-    paddingRight: 0,
+    paddingRight: spacing.xs,
     fontSize: 16,
     color: colors.text,
   },

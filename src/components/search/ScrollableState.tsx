@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 
-/** Holds an empty or error state, whose buttons must work while the keyboard is open. */
+/** Holds an empty or error state at the top, where the open keyboard does not cover its title. */
 export function ScrollableState({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -15,5 +17,5 @@ export function ScrollableState({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { paddingTop: spacing.sm },
 });

@@ -25,6 +25,17 @@ const FILTER_REMOVALS: Record<RemovableFilter, FilterAction> = {
   week_start: { label: 'Show any week', changes: { weekStart: null } },
 };
 
+/** The keyword is last, because the other changes keep what the parent is looking for. */
+const RELAXATION_ORDER: FilterRelaxation['filter'][] = [
+  'distance_miles',
+  'week_start',
+  'activities',
+  'format',
+  'operator_type',
+  'child_ages',
+  'keyword',
+];
+
 /** Returns "Ava", "Ava and Leo" or "3 kids". */
 export function formatChildLabels(children: { label: string }[]): string {
   return children.length > MAX_NAMED_CHILD_COUNT
@@ -75,11 +86,10 @@ function describeRelaxation(relaxation: FilterRelaxation): FilterAction {
 
 /** Returns one action a filter, with its match count. Of the wider distances it keeps the nearest. */
 export function listRelaxationActions(relaxations: FilterRelaxation[]): FilterAction[] {
-  const nearestDistance = relaxations.find(({ filter }) => filter === 'distance_miles');
-  return relaxations
-    .filter(relaxation => relaxation.filter !== 'distance_miles' || relaxation === nearestDistance)
-    .map(relaxation => {
-      const { label, changes } = describeRelaxation(relaxation);
-      return { label: `${label} (${formatInteger(relaxation.total_count)})`, changes };
-    });
+  return RELAXATION_ORDER.flatMap(
+    filter => relaxations.find(relaxation => relaxation.filter === filter) ?? [],
+  ).map(relaxation => {
+    const { label, changes } = describeRelaxation(relaxation);
+    return { label: `${label} (${formatInteger(relaxation.total_count)})`, changes };
+  });
 }
