@@ -10,8 +10,7 @@ import {
   type MapPoint,
 } from '../../src/utils/mapProjection';
 
-/** Widest first, so that no ring's fill covers another's label. */
-const RING_DISTANCES_MILES = [0.25, 0.5, 1, 2, ...SEARCH_DISTANCES_MILES].reverse();
+const RING_DISTANCES_MILES = [0.25, 0.5, 1, 2, ...SEARCH_DISTANCES_MILES];
 const MIN_RING_RADIUS = 30;
 const IDLE_DELAY_MS = 100;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
@@ -83,7 +82,7 @@ export function PreviewMapView({
       >
         {rings.map(({ miles, radius }) => (
           <g key={miles} transform={`translate(${ringPoint.x} ${ringPoint.y})`}>
-            <circle r={radius} fill="#B9DDB0" fillOpacity={0.06} stroke="#FFFFFF" strokeWidth={3} />
+            <circle r={radius} fill="none" stroke="#FFFFFF" strokeWidth={3} />
             <text y={-radius - 5} textAnchor="middle" fontSize={11} fill="#5B687C">
               {isInteractive ? `${miles} mi` : ''}
             </text>
@@ -109,7 +108,7 @@ export function UnavailableMapView({ onUnavailable }: MapViewProps): null {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, overflow: 'hidden', backgroundColor: '#F0EFE9' },
+  map: { flex: 1, overflow: 'hidden', backgroundColor: '#E9ECE3' },
   staticMap: { pointerEvents: 'none' },
   marker: { position: 'absolute', transform: [{ translateX: '-50%' }, { translateY: '-50%' }] },
 });

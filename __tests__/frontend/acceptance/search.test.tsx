@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { renderSignedOutApp, selectOption, submitEmailForm } from '../../support/accountActions';
 import { fillField, pressControl, renderSignedInApp } from '../../support/renderApp';
-import { buildNearbyCamp, expectCardNames, seedSearchableCamps } from '../search/searchFixtures';
+import { seedCamps } from '../../support/seedCamps';
+import { buildNearbyCamp, expectCardNames } from '../search/searchFixtures';
 
 const MINNEAPOLIS = { zip: '55401', lat: 44.9835, lng: -93.2683 };
 
 beforeAll(() =>
-  seedSearchableCamps([
+  seedCamps([
     buildNearbyCamp(MINNEAPOLIS, 'Astronomy Nights', 24, { format: 'overnight' }),
     buildNearbyCamp(MINNEAPOLIS, 'Birch Hollow', 8, {
       format: 'overnight',

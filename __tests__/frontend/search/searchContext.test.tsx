@@ -6,14 +6,15 @@ import { deleteChild, updateChild } from '../../../src/store/thunks/childThunks'
 import { changeSummerRange, changeZip } from '../../../src/store/thunks/profileThunks';
 import { buildSession } from '../../support/campBuilders';
 import { fillField, openTab, pressControl, renderSignedInApp } from '../../support/renderApp';
+import { seedCamps } from '../../support/seedCamps';
 import { startSignedInDevice } from '../../support/testDevice';
-import { buildNearbyCamp, expectCardNames, seedSearchableCamps } from './searchFixtures';
+import { buildNearbyCamp, expectCardNames } from './searchFixtures';
 
 const SPOKANE = { zip: '99201', lat: 47.66, lng: -117.43 };
 const COLFAX = { zip: '99111', lat: 46.88, lng: -117.36 };
 
 beforeAll(() =>
-  seedSearchableCamps([
+  seedCamps([
     buildNearbyCamp(SPOKANE, 'July Robots', 1),
     buildNearbyCamp(SPOKANE, 'June Robots', 2, {
       sessions: [buildSession({ start_date: '2026-06-15', end_date: '2026-06-19' })],

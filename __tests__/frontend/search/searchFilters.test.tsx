@@ -2,14 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { waitForHeadingRemoval } from '../../support/accountActions';
 import { buildSession } from '../../support/campBuilders';
 import { fillField, pressControl, renderSignedInApp } from '../../support/renderApp';
+import { seedCamps } from '../../support/seedCamps';
 import { readServerDocuments, type TestAccountOptions } from '../../support/testAccount';
-import {
-  buildNearbyCamp,
-  expectCardNames,
-  holdNextSearch,
-  listCardNames,
-  seedSearchableCamps,
-} from './searchFixtures';
+import { buildNearbyCamp, expectCardNames, holdNextSearch, listCardNames } from './searchFixtures';
 
 const ALBUQUERQUE = { zip: '87102', lat: 35.08, lng: -106.65 };
 const SANTA_FE = { zip: '87501', lat: 35.7, lng: -105.97 };
@@ -20,7 +15,7 @@ const CHILDREN = [
 const ALL_NAMES = ['Robot Lab', 'Clay Studio', 'Soccer Week'];
 
 beforeAll(() =>
-  seedSearchableCamps([
+  seedCamps([
     buildNearbyCamp(ALBUQUERQUE, 'Robot Lab', 1),
     buildNearbyCamp(ALBUQUERQUE, 'Clay Studio', 2, {
       activities: ['arts'],

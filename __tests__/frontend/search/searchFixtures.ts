@@ -1,9 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Camp } from '@sunweeks/domain/camp';
 import type { SearchLocation } from '@sunweeks/domain/searchQuery';
-import { callFunction, createSignedInUser } from '../../support/callableClient';
 import { buildCamp } from '../../support/campBuilders';
-import { seedCamps } from '../../support/seedCamps';
 import type { TestDevice } from '../../support/testDevice';
 
 const MILES_PER_LATITUDE_DEGREE = 69.09;
@@ -31,17 +29,6 @@ export function buildNumberedCamps(location: SearchLocation, campCount: number) 
   return Array.from({ length: campCount }, (_value, index) =>
     buildNearbyCamp(location, `Camp ${index + 1}`, (index + 1) / 10),
   );
-}
-
-/** Also starts the callables, whose cold start on a busy machine can exceed the app's timeout. */
-export async function seedSearchableCamps(camps: Camp[]) {
-  const request = { lat: 0, lng: 0, distance_miles: 5, page: 1 };
-  const user = await createSignedInUser();
-  await Promise.all([
-    callFunction('searchCamps', request, user),
-    callFunction('resolveZip', { zip: '55401' }, user),
-  ]);
-  await seedCamps(camps);
 }
 
 /** Returns the names on the visible cards, read from their hearts. */

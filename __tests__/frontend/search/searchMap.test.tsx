@@ -9,19 +9,15 @@ import {
   renderSignedInApp,
   setDeviceOnline,
 } from '../../support/renderApp';
-import {
-  buildNearbyCamp,
-  buildNumberedCamps,
-  expectCardNames,
-  seedSearchableCamps,
-} from './searchFixtures';
+import { seedCamps } from '../../support/seedCamps';
+import { buildNearbyCamp, buildNumberedCamps, expectCardNames } from './searchFixtures';
 
 const RENO = { zip: '89501', lat: 39.53, lng: -119.81 };
 const NETWORK_ERROR = new ServiceError('network', 'The request failed');
 
 // Only the numbered camps are on the first page.
 beforeAll(() =>
-  seedSearchableCamps([
+  seedCamps([
     ...buildNumberedCamps(RENO, 20),
     buildNearbyCamp(RENO, 'Venue Arts', -15),
     buildNearbyCamp(RENO, 'Venue Chess', -15),

@@ -7,6 +7,7 @@ import {
   restartApp,
   setDeviceOnline,
 } from '../../support/renderApp';
+import { seedCamps } from '../../support/seedCamps';
 import type { TestDevice } from '../../support/testDevice';
 import {
   buildNearbyCamp,
@@ -16,14 +17,13 @@ import {
   holdNextSearch,
   pullToRefresh,
   reachListEnd,
-  seedSearchableCamps,
 } from './searchFixtures';
 
 const BOISE = { zip: '83702', lat: 43.63, lng: -116.2 };
 const OFFLINE_MESSAGE = "You're offline. These are your last results.";
 
 beforeAll(() =>
-  seedSearchableCamps([
+  seedCamps([
     ...buildNumberedCamps(BOISE, 24),
     buildNearbyCamp(BOISE, 'Tiny Tots', 9, { min_age: 3, max_age: 5 }),
   ]),

@@ -6,16 +6,17 @@ import {
   loadFirstPage,
   loadNextPage,
 } from '../../../src/store/thunks/searchThunks';
+import { seedCamps } from '../../support/seedCamps';
 import { createTestAccount } from '../../support/testAccount';
 import { createTestDevice, startSignedInDevice, type TestDevice } from '../../support/testDevice';
-import { buildNumberedCamps, holdNextSearch, seedSearchableCamps } from './searchFixtures';
+import { buildNumberedCamps, holdNextSearch } from './searchFixtures';
 
 const BILLINGS = { zip: '59101', lat: 45.77, lng: -108.5 };
 const CAMPS = buildNumberedCamps(BILLINGS, 25);
 const CAMP_NAMES = CAMPS.map(camp => camp.name);
 
 async function seedActiveCamps(inactiveName?: string) {
-  await seedSearchableCamps(CAMPS.map(camp => ({ ...camp, active: camp.name !== inactiveName })));
+  await seedCamps(CAMPS.map(camp => ({ ...camp, active: camp.name !== inactiveName })));
 }
 
 async function startSearch(inactiveName?: string) {

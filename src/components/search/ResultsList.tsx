@@ -1,5 +1,5 @@
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useScrollToTop } from '@react-navigation/native';
 import type { Camp } from '@sunweeks/domain/camp';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -58,14 +58,8 @@ export const ResultsList = memo(function ResultsList({
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={<ResultsSummary results={results} />}
       ListFooterComponent={<ResultsFooter hasMore={nextPage !== null} />}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshResults}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-        />
-      }
+      refreshing={isRefreshing}
+      onRefresh={refreshResults}
       contentContainerStyle={styles.content}
     />
   );
