@@ -8,23 +8,15 @@ import {
 } from 'node:http2';
 import type { AddressInfo } from 'node:net';
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSettings';
-import { forwardListenRequests } from './listenTargets';
+import { forwardFirestoreRequests } from './forwardFirestoreRequests';
 import type { NetworkProxy, ProxyMode } from './networkProxy';
-
-const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen';
-/** Outlasts any commit that was already notifying the stream's listeners. No test waits for it. */
-const END_STREAM_DELAY_MS = 5000;
 
 /** Firestore treats a cancelled call like a lost connection. */
 function cancelStream(stream: ServerHttp2Stream) {
   stream.close(constants.NGHTTP2_CANCEL);
 }
 
-/**
- * Starts a proxy that cuts Firestore's calls on the device's side only. When a stream with active
- * listeners closes during any client's commit, the emulator fails that commit and stops notifying
- * the other listeners. This proxy therefore removes the listeners first, and ends the stream later.
- */
+/** Starts a proxy in front of the Firestore emulator, which cuts calls on the device's side only. */
 export async function startGrpcProxy(targetPort: number): Promise<NetworkProxy> {
   const openStreams = new Map<ServerHttp2Stream, IncomingHttpHeaders>();
   let targetSession: ReturnType<typeof connect> | undefined;
@@ -49,16 +41,8 @@ export async function startGrpcProxy(targetPort: number): Promise<NetworkProxy> 
       }
     });
     stream.on('wantTrailers', () => stream.sendTrailers(trailers));
-    stream.on('close', () => {
-      targetStream.unpipe().resume();
-      setTimeout(() => targetStream.end(), END_STREAM_DELAY_MS).unref();
-    });
-    if (headers[':path'] === LISTEN_PATH) {
-      forwardListenRequests(stream, targetStream);
-      stream.on('end', () => stream.destroy());
-    } else {
-      stream.pipe(targetStream);
-    }
+    stream.on('close', () => targetStream.unpipe().resume());
+    forwardFirestoreRequests(headers[':path'], stream, targetStream);
   }
 
   function closeStreams() {
