@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useSearchPaging } from '../../hooks/useSearchPaging';
 import type { SearchResults } from '../../store/search/searchResults';
 import { loadFirstPage } from '../../store/thunks/searchThunks';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ResultsFooter } from './ResultsFooter';
 import { ResultsSummary } from './ResultsSummary';
 import { SearchResultCard } from './SearchResultCard';
