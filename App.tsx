@@ -6,26 +6,12 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ConfirmationProvider } from './src/components/common/ConfirmationProvider';
 import { SnackbarProvider } from './src/components/common/SnackbarProvider';
 import { SyncSnackbar } from './src/components/sync/SyncSnackbar';
-import { useAppSelector } from './src/hooks/useAppStore';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary } from './src/screens/startup/ErrorBoundary';
 import type { AppServices } from './src/services/appServices';
 import { createStore } from './src/store/createStore';
-import { selectUser } from './src/store/selectors/authSelectors';
 import { handleAppForeground } from './src/store/thunks/syncThunks';
-
-/** Remounts when the user changes, so that no dialog or snackbar outlives its account. */
-function SessionContent(): ReactElement {
-  const user = useAppSelector(selectUser);
-  return (
-    <ConfirmationProvider key={user?.uid}>
-      <SnackbarProvider fallback={<SyncSnackbar />}>
-        <RootNavigator />
-      </SnackbarProvider>
-    </ConfirmationProvider>
-  );
-}
 
 export function App({ services }: { services: AppServices }): ReactElement {
   const [{ store, start, stop }] = useState(() => createStore(services));
@@ -51,7 +37,11 @@ export function App({ services }: { services: AppServices }): ReactElement {
         <ErrorBoundary>
           <ServicesContext value={services}>
             <StoreProvider store={store}>
-              <SessionContent />
+              <ConfirmationProvider>
+                <SnackbarProvider fallback={<SyncSnackbar />}>
+                  <RootNavigator />
+                </SnackbarProvider>
+              </ConfirmationProvider>
             </StoreProvider>
           </ServicesContext>
         </ErrorBoundary>

@@ -31,7 +31,7 @@ export interface ButtonAction {
 interface ButtonProps extends ButtonAction {
   variant?: keyof typeof VARIANT_COLORS;
   /** Replaces the variant's colours, for a sign-in provider's button. */
-  brandColors?: typeof VARIANT_COLORS.primary;
+  brandColors?: Record<'content' | 'fill' | 'border', string>;
   icon?: IconName;
   /** A logo, shown in the position of `icon`. */
   leading?: ReactElement;

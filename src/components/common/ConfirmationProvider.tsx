@@ -1,4 +1,10 @@
-import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 import {
@@ -6,6 +12,8 @@ import {
   type ConfirmationOptions,
   type RequestConfirmation,
 } from '../../hooks/useConfirmation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectUser } from '../../store/selectors/authSelectors';
 import { colors, radii, spacing, typography } from '../../theme';
 import { Button } from './Button';
 
@@ -18,6 +26,10 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
   // The request outlives `isVisible`, so that its text remains during the closing animation.
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
   const [isVisible, setIsVisible] = useState(false);
+
+  // A dialog must not outlive the account that it is about.
+  const userId = useAppSelector(selectUser)?.uid;
+  useLayoutEffect(() => setIsVisible(false), [userId]);
 
   const requestConfirmation = useCallback<RequestConfirmation>(
     options =>

@@ -1,7 +1,15 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SnackbarContext, type SnackbarOptions } from '../../hooks/useSnackbar';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectUser } from '../../store/selectors/authSelectors';
 import { spacing } from '../../theme';
 import { Snackbar } from './Snackbar';
 
@@ -18,6 +26,10 @@ interface SnackbarProviderProps extends PropsWithChildren {
 export function SnackbarProvider({ fallback, children }: SnackbarProviderProps): ReactElement {
   const [options, setOptions] = useState<SnackbarOptions | null>(null);
   const insets = useSafeAreaInsets();
+
+  // A message must not outlive the account that it is about.
+  const userId = useAppSelector(selectUser)?.uid;
+  useLayoutEffect(() => setOptions(null), [userId]);
 
   useEffect(() => {
     if (options === null) {
