@@ -1,5 +1,6 @@
 import type { Scenario } from '../scenario';
 import { TEN_CHILDREN } from '../worstContent';
+import { restartWithProfileOnly } from './restartWithProfileOnly';
 
 export const familyScenarios: Scenario[] = [
   {
@@ -38,6 +39,14 @@ export const familyScenarios: Scenario[] = [
       await preview.getControl('Birth year', 'combobox').selectOption('2000');
       await preview.pressControl('Save');
       await captureScreen('inline-errors');
+
+      await restartWithProfileOnly(preview);
+      await preview.openTab('Family');
+      await preview.getControl('Loading your family', 'progressbar').waitFor();
+      await captureScreen('loading');
+      await preview.setOffline(true);
+      await preview.waitForText("We couldn't load your family");
+      await captureScreen('error');
     },
   },
   {
