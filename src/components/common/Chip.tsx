@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { colors, MIN_TOUCH_TARGET_SIZE, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
+import { ChipRowContext } from './ChipRow';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -29,6 +30,15 @@ export function Chip({
   icon,
   trailingIcon,
 }: ChipProps): ReactElement {
+  const scrollToChip = useContext(ChipRowContext);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const isRowRadio = role === 'radio' && scrollToChip !== null;
+  useEffect(() => {
+    if (isSelected && layout !== null) {
+      scrollToChip?.(layout);
+    }
+  }, [isSelected, layout, scrollToChip]);
+
   const color = isSelected ? colors.primary : colors.text;
   return (
     <Touchable
@@ -37,6 +47,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
+      onLayout={isRowRadio ? event => setLayout(event.nativeEvent.layout) : undefined}
       style={styles.touchTarget}
     >
       <View
