@@ -21,9 +21,19 @@ export function Tag({ label, colorPair, icon }: TagProps): ReactElement {
   );
 }
 
-/** Lays out tags in wrapping lines. */
-export function TagList({ children }: PropsWithChildren): ReactElement {
-  return <View style={styles.list}>{children}</View>;
+/** Lays out `children`, then `tags`, in wrapping lines. */
+export function TagList({
+  tags = [],
+  children,
+}: PropsWithChildren<{ tags?: TagProps[] }>): ReactElement {
+  return (
+    <View style={styles.list}>
+      {children}
+      {tags.map((tag, index) => (
+        <Tag key={index} {...tag} />
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
