@@ -19,3 +19,8 @@ export function formatList(items: readonly string[]): string {
 export function joinMetadata(parts: readonly (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the non-empty `parts` of an accessibility label with commas. */
+export function joinLabelParts(parts: readonly (string | false | null)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
