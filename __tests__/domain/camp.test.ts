@@ -25,6 +25,20 @@ describe('parseCampDocument', () => {
     expect(parseCampWith({ sessions }).camp.sessions.map(session => session.id)).toEqual(['valid']);
   });
 
+  it('skips a session that is longer than 366 days', () => {
+    const sessions = [buildSession({ end_date: '9999-12-31' })];
+
+    expect(parseCampWith({ sessions }).errorMessages).toEqual([
+      'sessions[0]: end_date must be within 366 days of start_date; received "9999-12-31"',
+    ]);
+  });
+
+  it('keeps a session of 366 days', () => {
+    const sessions = [buildSession({ start_date: '2028-01-01', end_date: '2028-12-31' })];
+
+    expect(parseCampWith({ sessions }).camp.sessions).toEqual(sessions);
+  });
+
   it('skips a session that repeats an id', () => {
     const sessions = [buildSession({ id: 'a' }), buildSession({ id: 'a' })];
 
@@ -47,6 +61,10 @@ describe('parseCampDocument', () => {
 
   it('reads a null description as empty', () => {
     expect(parseCampWith({ description: null }).camp.description).toBe('');
+  });
+
+  it('accepts a null is_location_approximate', () => {
+    expect(parseCampWith({ is_location_approximate: null }).errorMessages).toEqual([]);
   });
 
   it('reads a deleted address field as empty', () => {

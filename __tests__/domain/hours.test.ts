@@ -9,6 +9,9 @@ describe('parseHours', () => {
 
   it.each([
     ['09:00-15:00', '09:00', '15:00'],
+    ['07:00-19:30', '07:00', '19:30'],
+    ['6:00-21:00', '06:00', '21:00'],
+    ['9-9:30am', '09:00', '09:30'],
     ['6-8pm', '18:00', '20:00'],
     ['7am-9pm', '07:00', '21:00'],
     ['12 noon - 4 pm daily', '12:00', '16:00'],
@@ -16,12 +19,18 @@ describe('parseHours', () => {
     expect(parseHours(hoursText)).toEqual({ start_time, end_time });
   });
 
-  it.each(['7-9', '3pm-9am', 'Mon and Wed 9-12', undefined])(
-    'finds no single reading of "%s"',
-    hoursText => {
-      expect(parseHours(hoursText)).toBeNull();
-    },
-  );
+  it.each([
+    '7-9',
+    '7am-7:30',
+    '6:30-7pm',
+    '9:00-00:00',
+    '0:00-23:59',
+    '3pm-9am',
+    'Mon and Wed 9-12',
+    undefined,
+  ])('finds no single reading of "%s"', hoursText => {
+    expect(parseHours(hoursText)).toBeNull();
+  });
 });
 
 describe('formatHoursText', () => {

@@ -15,6 +15,10 @@ describe('parsePriceDollars', () => {
       expect(parsePriceDollars(price_text, () => week_count)).toBe(expected_dollars);
     },
   );
+
+  it.each(['6125550142', '$1,250,000'])('does not read "%s" as a price', priceText => {
+    expect(parsePriceDollars(priceText, () => 1)).toBeNull();
+  });
 });
 
 describe('getSessionPriceDollars at $250 a week', () => {

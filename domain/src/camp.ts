@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { UNLIMITED_MAX_AGE } from './ages';
-import { calendarDateSchema, compareDateRanges } from './calendarDate';
+import { calendarDateSchema, compareDateRanges, type DateRange } from './calendarDate';
 import { latitudeSchema, longitudeSchema } from './distance';
 import { MAX_CAMP_NAME_LENGTH, MAX_ID_LENGTH } from './userDocuments';
 import { validateInput } from './validation';
@@ -17,6 +18,7 @@ export const ACTIVITIES = [
 ] as const;
 export const CAMP_FORMATS = ['day', 'overnight'] as const;
 export const OPERATOR_TYPES = ['private', 'municipal'] as const;
+export const MAX_SESSION_DAY_COUNT = 366;
 
 export type Activity = (typeof ACTIVITIES)[number];
 export type CampFormat = (typeof CAMP_FORMATS)[number];
@@ -40,6 +42,11 @@ const nullishTextSchema = z.string('must be a string').nullish();
 const defaultedTextSchema = nullishTextSchema.transform(text => text ?? '');
 const optionalTextSchema = nullishTextSchema.transform(text => text ?? undefined).optional();
 
+/** Screens iterate over a session's weeks, so a mistyped year must not reach them. */
+export function isSessionLengthValid({ start_date, end_date }: DateRange): boolean {
+  return Date.parse(end_date) - Date.parse(start_date) < MAX_SESSION_DAY_COUNT * millisecondsInDay;
+}
+
 export const sessionSchema = z
   .object(
     {
@@ -55,6 +62,10 @@ export const sessionSchema = z
   .refine(session => session.start_date <= session.end_date, {
     path: ['end_date'],
     error: 'must not be before start_date',
+  })
+  .refine(isSessionLengthValid, {
+    path: ['end_date'],
+    error: `must be within ${MAX_SESSION_DAY_COUNT} days of start_date`,
   });
 
 const campDocumentSchema = z
@@ -75,7 +86,11 @@ const campDocumentSchema = z
       zip: defaultedTextSchema,
       lat: latitudeSchema,
       lng: longitudeSchema,
-      is_location_approximate: z.boolean('must be a boolean').optional(),
+      is_location_approximate: z
+        .boolean('must be a boolean')
+        .nullable()
+        .transform(value => value ?? undefined)
+        .optional(),
       description: defaultedTextSchema,
       website_url: optionalTextSchema,
       active: z.boolean('must be a boolean'),

@@ -11,14 +11,17 @@ const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
 const EARLIEST_IMPLICIT_MINUTE = 6 * MINUTES_PER_HOUR;
 const LATEST_IMPLICIT_MINUTE = 21 * MINUTES_PER_HOUR;
 
+const MIN_INFERRED_DURATION_MINUTES = MINUTES_PER_HOUR;
+
 const RANGE_SEPARATOR_PATTERN = /[-–—]|\bto\b/;
 const TIME_PATTERN = /^([01]?\d|2[0-3])(?::([0-5]\d))?\s*(?:([ap])m?)?$/;
+const TWENTY_FOUR_HOUR_PATTERN = /^(?:0?0|1[3-9]|2[0-3])(?::\d\d)?$/;
 const EVERY_WEEKDAY_PATTERN =
   /\b(?:(?:m|mon|monday)\s*(?:[-–—]|to|through)\s*(?:f|fri|friday)|weekdays|daily)\b:?/;
 
 /** Returns every minute of the day that `timeText` can mean. */
-function listTimeCandidates(timeText: string): number[] {
-  const match = TIME_PATTERN.exec(timeText.trim());
+function listTimeCandidates(timeText: string, is24HourClock: boolean): number[] {
+  const match = TIME_PATTERN.exec(timeText);
   if (match === null) {
     return [];
   }
@@ -32,9 +35,14 @@ function listTimeCandidates(timeText: string): number[] {
   if (meridiem !== undefined) {
     return [meridiem === 'a' ? morningMinute : afternoonMinute];
   }
-  return [morningMinute, afternoonMinute].filter(
+  return (is24HourClock ? [minuteOfDay] : [morningMinute, afternoonMinute]).filter(
     minute => minute >= EARLIEST_IMPLICIT_MINUTE && minute <= LATEST_IMPLICIT_MINUTE,
   );
+}
+
+/** "6-8pm" means two hours and not fourteen, but "7am-7:30" need not mean half an hour. */
+function isPlausibleDuration(durationMinutes: number): boolean {
+  return durationMinutes >= MIN_INFERRED_DURATION_MINUTES && durationMinutes <= HALF_DAY_MINUTES;
 }
 
 function formatMinuteOfDay(minuteOfDay: number): string {
@@ -49,18 +57,21 @@ export function parseHours(hoursText: string | undefined): Hours | null {
     .replace(/[.,()]/g, '')
     .replace(EVERY_WEEKDAY_PATTERN, '')
     .replace(/(?:12\s*)?noon/, '12pm')
-    .split(RANGE_SEPARATOR_PATTERN);
+    .split(RANGE_SEPARATOR_PATTERN)
+    .map(timeText => timeText.trim());
   if (timeTexts.length !== 2) {
     return null;
   }
-  const [startMinutes = [], endMinutes = []] = timeTexts.map(listTimeCandidates);
+  const is24HourClock = timeTexts.some(timeText => TWENTY_FOUR_HOUR_PATTERN.test(timeText));
+  const [startMinutes = [], endMinutes = []] = timeTexts.map(timeText =>
+    listTimeCandidates(timeText, is24HourClock),
+  );
   const candidates = startMinutes.flatMap(start =>
     endMinutes.filter(end => end > start).map(end => ({ start, end })),
   );
-  // "6-8pm" means two hours and not fourteen.
   const plausibleCandidates =
     candidates.length > 1
-      ? candidates.filter(({ start, end }) => end - start <= HALF_DAY_MINUTES)
+      ? candidates.filter(({ start, end }) => isPlausibleDuration(end - start))
       : candidates;
   const [candidate] = plausibleCandidates;
   if (candidate === undefined || plausibleCandidates.length > 1) {

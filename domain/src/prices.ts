@@ -4,8 +4,9 @@ import { formatInteger } from './textFormatting';
 import { listCoveredWeekStarts } from './weekCoverage';
 import { DAYS_PER_WEEK } from './weeks';
 
+// At most five digits, so that a phone number is not read as a price.
 const PRICE_PATTERN =
-  /^\$?\s*((?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d{1,2})?)\s*(?:(?:\/|per\s|a\s)\s*(week|wk|session|child|camper))?$/;
+  /^\$?\s*((?:\d{1,2},\d{3}|\d{1,5})(?:\.\d{1,2})?)\s*(?:(?:\/|per\s|a\s)\s*(week|wk|session|child|camper))?$/;
 const WEEKLY_UNITS = ['week', 'wk'];
 
 /**

@@ -5,9 +5,14 @@ const MAX_RECEIVED_LENGTH = 60;
 export type ValidationResult<Value> =
   { isValid: true; value: Value } | { isValid: false; errorMessage: string };
 
-function formatIssue(issue: z.core.$ZodIssue, rootName: string): string {
+/** Zod's own `issue.input` is the whole object when a refinement compares two of its fields. */
+function getValueAtPath(input: unknown, path: readonly PropertyKey[]): unknown {
+  return path.reduce((value, key) => (value as Record<PropertyKey, unknown> | null)?.[key], input);
+}
+
+function formatIssue(issue: z.core.$ZodIssue, input: unknown, rootName: string): string {
   const fieldName = issue.path.join('.') || rootName;
-  const receivedText = JSON.stringify(issue.input) ?? 'undefined';
+  const receivedText = JSON.stringify(getValueAtPath(input, issue.path)) ?? 'undefined';
   return `${fieldName} ${issue.message}; received ${receivedText.slice(0, MAX_RECEIVED_LENGTH)}`;
 }
 
@@ -21,13 +26,13 @@ export function validateInput<Schema extends z.ZodType>(
   input: unknown,
   rootName: string,
 ): ValidationResult<z.output<Schema>> {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) {
     return { isValid: true, value: result.data };
   }
   const [firstIssue] = result.error.issues;
   return {
     isValid: false,
-    errorMessage: firstIssue ? formatIssue(firstIssue, rootName) : result.error.message,
+    errorMessage: firstIssue ? formatIssue(firstIssue, input, rootName) : result.error.message,
   };
 }
