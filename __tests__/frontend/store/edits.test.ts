@@ -88,6 +88,17 @@ it('lists a new child last, although the clock was set back', () => {
   expect(names).toEqual(['Avery', 'Cléo', 'Dev']);
 });
 
+it('keeps an assignment that arrived while the parent was confirming an unsave', () => {
+  const [avery, cleo] = device.select(selectChildren);
+  device.dispatch(assignSession({ childId: avery.id, camp, session: camp.sessions[0] }));
+  const agreedAssignments = device.select(selectCampAssignments, 'drama');
+  device.dispatch(assignSession({ childId: cleo.id, camp, session: camp.sessions[0] }));
+
+  device.dispatch(unsaveCamp('drama', agreedAssignments));
+
+  expect(device.select(selectCampAssignments, 'drama')).toMatchObject([{ child_id: cleo.id }]);
+});
+
 it('keeps an unsaved camp in memory for its open detail screen', () => {
   device.dispatch(unsaveCamp('rocket'));
 

@@ -1,5 +1,5 @@
 import type { Camp, Session } from '@sunweeks/domain/camp';
-import { getAssignmentId } from '@sunweeks/domain/userDocuments';
+import { getAssignmentId, type Assignment } from '@sunweeks/domain/userDocuments';
 import {
   selectDocuments,
   selectIsCampSaved,
@@ -37,16 +37,21 @@ export function saveCamp(camp: Camp): AppThunk {
   };
 }
 
-/** Also deletes the camp's assignments that this device knows, so the caller must ask first. */
-export function unsaveCamp(campId: string): AppThunk {
+/**
+ * Also deletes `agreedAssignments`, by default all of the camp's that this device knows. A caller
+ * that waited for a confirmation passes those that it named, because more can arrive meanwhile.
+ */
+export function unsaveCamp(campId: string, agreedAssignments?: readonly Assignment[]): AppThunk {
   return (dispatch, getState) => {
     const save = selectSave(getState(), campId);
     if (!save) {
       return;
     }
-    const assignments = Object.values(selectDocuments(getState()).assignments).filter(
-      assignment => assignment.camp_id === campId,
-    );
+    const assignments =
+      agreedAssignments ??
+      Object.values(selectDocuments(getState()).assignments).filter(
+        assignment => assignment.camp_id === campId,
+      );
     dispatch(
       enqueueWrite(
         {
