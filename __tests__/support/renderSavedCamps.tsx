@@ -1,7 +1,8 @@
 import type { Camp } from '@sunweeks/domain/camp';
+import { getAdminFirestore } from './adminClient';
 import { buildCamp } from './campBuilders';
 import { openTab, pressControl, renderSignedInApp } from './renderApp';
-import { seedCamps } from './seedCamps';
+import { writeCamps } from './seedCamps';
 import type { TestAccountOptions } from './testAccount';
 import type { TestDeviceOptions } from './testDevice';
 
@@ -27,7 +28,7 @@ export async function renderSavedCamps(
   deviceOptions?: TestDeviceOptions,
 ) {
   const { savedCamps = [], assignments = [] } = options;
-  await seedCamps([...savedCamps, ...assignments.map(({ camp }) => camp)]);
+  await writeCamps(getAdminFirestore(), [...savedCamps, ...assignments.map(({ camp }) => camp)]);
   // The family lives 70 miles from the camps, so that the Search tab renders no cards.
   const location = { ...UNSEARCHED_LOCATION, lat: UNSEARCHED_LOCATION.lat + 1 };
   const app = await renderSignedInApp({ location, children: [AVA], ...options }, deviceOptions);
