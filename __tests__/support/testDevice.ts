@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, getApp } from 'firebase/app';
-import { getReactNativePersistence } from 'firebase/auth';
 import { createEmulatorServices } from '../../dev/emulators/createEmulatorServices';
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSettings';
 import { TEST_PORTS } from '../../dev/emulators/testPorts';
@@ -11,6 +10,7 @@ import {
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import type { AppServices } from '../../src/services/appServices';
 import type { BackendServices, EmailCredentials } from '../../src/services/backendServices';
+import { createAuthPersistence } from '../../src/services/firebase/authPersistence';
 import { createStore, type StoreHandle } from '../../src/store/createStore';
 import {
   selectDocumentsStatus,
@@ -114,14 +114,16 @@ export class TestDevice {
   }
 
   /** Keeps the storages, the clock and the network state. Unmount `App` first, if it is rendered. */
-  async restart(): Promise<void> {
+  async restart(configureFakes?: (fakes: FakeDeviceServices) => void): Promise<void> {
     await this.stopApp();
     // Copies, so that the previous run can no longer write to them.
-    this.services = this.createServices({
+    const fakes = {
       ...this.services,
       keyValueStorage: createMemoryStorage(this.services.keyValueStorage.entries),
       secureStorage: createMemoryStorage(this.services.secureStorage.entries),
-    });
+    };
+    configureFakes?.(fakes);
+    this.services = this.createServices(fakes);
     if (this.storeHandle !== null) {
       this.startStore();
       await this.waitUntil(state => state.device.isRehydrated);
@@ -140,7 +142,7 @@ export class TestDevice {
     const backendServices = createEmulatorServices({
       host: LOOPBACK_HOST,
       ports: { auth: auth.port, firestore: firestore.port, functions: functions.port },
-      authPersistence: getReactNativePersistence(fakes.secureStorage),
+      authPersistence: createAuthPersistence(fakes.secureStorage),
       appName: this.appName,
     });
     return { ...fakes, ...backendServices };

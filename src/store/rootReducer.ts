@@ -2,6 +2,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../services/deviceServices';
 import { createCampShardStorage } from './persistence/campShardStorage';
 import { persistSlice } from './persistence/persistSlice';
+import { createQueueStorage } from './persistence/queueStorage';
 import { authSlice, authStoredFormat } from './slices/authSlice';
 import { campsSlice, campsStoredFormat } from './slices/campsSlice';
 import { deviceSlice } from './slices/deviceSlice';
@@ -20,7 +21,7 @@ export function createRootReducer(
     syncStatus: syncStatusSlice.reducer,
     auth: persistSlice(authSlice.reducer, authStoredFormat, storage),
     documents: persistSlice(documentsSlice.reducer, documentsStoredFormat, storage),
-    queue: persistSlice(queueSlice.reducer, queueStoredFormat, storage, {
+    queue: persistSlice(queueSlice.reducer, queueStoredFormat, createQueueStorage(storage), {
       writeFailHandler: onQueueStorageError,
     }),
     camps: persistSlice(

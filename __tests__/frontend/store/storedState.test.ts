@@ -107,23 +107,35 @@ describe('unreadable stored data', () => {
       ['sailing', 'removed'],
     ]);
   });
+});
 
-  it('keeps the queue when the first read of every key fails', async () => {
+describe('a failed read of the queue', () => {
+  async function startWithFailedReads(failureCount: number) {
     const device = await createCachedDevice();
     const { keyValueStorage } = device.services;
     const { getItem } = keyValueStorage;
-    const readKeys = new Set<string>();
+    let readCount = 0;
     jest.spyOn(keyValueStorage, 'getItem').mockImplementation(async key => {
-      if (readKeys.has(key)) {
-        return getItem(key);
+      if (key === 'sunweeks:queue' && readCount++ < failureCount) {
+        throw new Error('The database is locked');
       }
-      readKeys.add(key);
-      throw new Error('The database is locked');
+      return getItem(key);
     });
+    return rehydrateDevice(device);
+  }
 
-    await rehydrateDevice(device);
+  it('is repeated', async () => {
+    const device = await startWithFailedReads(2);
 
     expect(device.select(selectPendingWriteCount)).toBe(11);
+  });
+
+  it('leaves the stored queue for the next start when every attempt fails', async () => {
+    const device = await startWithFailedReads(Infinity);
+
+    await device.restart();
+
+    expect(device.store.getState().queue.writes).toHaveLength(11);
   });
 });
 

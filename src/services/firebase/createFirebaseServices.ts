@@ -11,7 +11,7 @@ import { createUserDataService } from './userDataService';
 
 export interface FirebaseServicesOptions {
   firebaseOptions: FirebaseOptions;
-  /** On a phone, `getReactNativePersistence(secureStorage)`. */
+  /** On a phone, `createAuthPersistence(secureStorage)`. */
   authPersistence: Persistence;
   appName?: string;
   // Each hook runs before the first use of its instance.

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../services/deviceServices';
+import { retryOperation } from '../../utils/retryOperation';
 
 /** Android stores a value over 2 MB and then cannot read it. The margin covers non-ASCII text. */
 const MAX_VALUE_LENGTH = 1_800_000;
@@ -7,7 +8,7 @@ const MAX_VALUE_LENGTH = 1_800_000;
 export function createGuardedStorage(storage: KeyValueStorage): KeyValueStorage {
   return {
     // A read can fail transiently, as when the database is locked.
-    getItem: key => storage.getItem(key).catch(() => storage.getItem(key)),
+    getItem: key => retryOperation(() => storage.getItem(key)),
     async setItem(key, value) {
       if (value.length > MAX_VALUE_LENGTH) {
         throw new Error(
