@@ -1,15 +1,10 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SnackbarContext, type SnackbarOptions } from '../../hooks/useSnackbar';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppStore } from '../../hooks/useAppStore';
 import { selectUser } from '../../store/selectors/authSelectors';
+import { observeStore } from '../../store/sync/observeStore';
 import { spacing } from '../../theme';
 import { Snackbar } from './Snackbar';
 
@@ -27,9 +22,18 @@ export function SnackbarProvider({ fallback, children }: SnackbarProviderProps):
   const [options, setOptions] = useState<SnackbarOptions | null>(null);
   const insets = useSafeAreaInsets();
 
-  // A message must not outlive the account that it is about.
-  const userId = useAppSelector(selectUser)?.uid;
-  useLayoutEffect(() => setOptions(null), [userId]);
+  // A message must not outlive the account that it is about. Clearing it at the next render instead
+  // would also clear a message shown just after the sign-out.
+  const store = useAppStore();
+  useEffect(
+    () =>
+      observeStore(
+        store,
+        state => selectUser(state)?.uid,
+        () => setOptions(null),
+      ),
+    [store],
+  );
 
   useEffect(() => {
     if (options === null) {
