@@ -18,7 +18,6 @@ export const MAX_ROW_COUNT = 300_000;
 export const HEADER_SEARCH_ROW_COUNT = 100;
 
 export const MAX_SESSION_COUNT = 500;
-export const MAX_SESSION_DAY_COUNT = 366;
 /** The size of a camp as JSON. Firestore limits a document to 1 MiB. */
 export const MAX_CAMP_BYTES = 256 * KIBIBYTE;
 

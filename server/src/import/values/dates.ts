@@ -1,8 +1,8 @@
 import type { CalendarDate, DateRange } from '@sunweeks/domain/calendarDate';
+import { isSessionLengthValid, MAX_SESSION_DAY_COUNT } from '@sunweeks/domain/camp';
 import { millisecondsInDay } from 'date-fns/constants';
 import { isExists } from 'date-fns/isExists';
 import { InvalidValueError } from '../errors';
-import { MAX_SESSION_DAY_COUNT } from '../limits';
 import { normalizeDashes } from './text';
 
 /** One end of a range may omit what the other end states, as in "July 11-24, 2027". */
@@ -109,12 +109,13 @@ export function createDateRange(startDate: CalendarDate, endDate: CalendarDate):
   if (endDate < startDate) {
     throw new InvalidValueError(`must not end before the start date, ${startDate}`);
   }
-  if (Date.parse(endDate) - Date.parse(startDate) >= MAX_SESSION_DAY_COUNT * millisecondsInDay) {
+  const range = { start_date: startDate, end_date: endDate };
+  if (!isSessionLengthValid(range)) {
     throw new InvalidValueError(
       `must span at most ${MAX_SESSION_DAY_COUNT} days from ${startDate}`,
     );
   }
-  return { start_date: startDate, end_date: endDate };
+  return range;
 }
 
 /** Reads a range, or a single date as a range of one day. */
