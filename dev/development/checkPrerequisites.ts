@@ -16,10 +16,10 @@ const PORTS_BY_SERVER_NAME = {
 export async function checkPrerequisites(): Promise<void> {
   // macOS has a `java` on PATH even without a JDK, so only running it proves anything.
   if (spawnSync('java', ['-version']).status !== 0) {
-    throw new Error('Java is not installed or not on PATH. Install JDK 21 or later.');
+    throw new Error('Java is not installed or not on PATH. Install JDK 17 or later.');
   }
   if ((await which('firebase', { nothrow: true })) === null) {
-    throw new Error('The Firebase CLI is not on PATH. Run: npm install --global firebase-tools');
+    throw new Error('The Firebase CLI is not on PATH. Run: npm install --global firebase-tools@14');
   }
   for (const [serverName, port] of Object.entries(PORTS_BY_SERVER_NAME)) {
     if (await isPortListening(port)) {
