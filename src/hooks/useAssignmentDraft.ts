@@ -3,12 +3,11 @@ import { getAgeInYear, getAgeMatch, type AgeMatch } from '@sunweeks/domain/ages'
 import { getCalendarYear } from '@sunweeks/domain/calendarDate';
 import type { Camp, Session } from '@sunweeks/domain/camp';
 import { getSessionFit, type SessionFit } from '@sunweeks/domain/sessionFit';
-import { getDefaultSession } from '@sunweeks/domain/sessionSelection';
 import type { Child } from '@sunweeks/domain/userDocuments';
 import { selectResolvedAssignments } from '../store/selectors/assignmentSelectors';
-import { selectCurrentDate } from '../store/selectors/deviceSelectors';
 import { selectChildren, selectPlannedSummer } from '../store/selectors/documentSelectors';
 import { useAppSelector } from './useAppStore';
+import { useSelectedSession } from './useSelectedSession';
 
 export interface AssignmentSelection {
   childId?: string;
@@ -34,13 +33,8 @@ export function useAssignmentDraft(
   const children = useAppSelector(selectChildren);
   const assignments = useAppSelector(selectResolvedAssignments);
   const summer = useAppSelector(selectPlannedSummer);
-  const currentDate = useAppSelector(selectCurrentDate);
   const [childId, selectChild] = useState(initialSelection.childId);
-  const [sessionId, selectSession] = useState(initialSelection.sessionId);
-
-  const session =
-    camp.sessions.find(({ id }) => id === sessionId) ??
-    getDefaultSession(camp.sessions, currentDate);
+  const [session, selectSession] = useSelectedSession(camp, initialSelection.sessionId);
   const year = getCalendarYear((session ?? summer).start_date);
 
   function findChild(ageMatch: AgeMatch): Child | undefined {

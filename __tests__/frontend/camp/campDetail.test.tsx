@@ -47,6 +47,29 @@ it('registers for the selected session', async () => {
   expect(device.services.browser.openedUrls).toEqual(['https://example.com/july']);
 });
 
+it('registers for the assigned session instead of the next one', async () => {
+  const camp = buildTwoSessionCamp();
+  const { device } = await renderCampDetail(camp, {
+    assignments: [{ childIndex: 0, camp, session: JULY_SESSION }],
+  });
+
+  await pressControl('Register');
+
+  expect(device.services.browser.openedUrls).toEqual(['https://example.com/july']);
+});
+
+it('registers for the session that was just assigned in the sheet', async () => {
+  const { device } = await renderCampDetail(buildTwoSessionCamp());
+  await pressControl(/^Jun 8 – 12/, 'radio');
+  await pressControl('Assign to child…');
+  await pressControl(/^Jul 6 – 10.*Open week$/, 'radio');
+  await pressControl('Assign to Ava');
+
+  await pressControl('Register');
+
+  expect(device.services.browser.openedUrls).toEqual(['https://example.com/july']);
+});
+
 it('says so when the browser cannot open', async () => {
   const { device } = await renderCampDetail(buildTwoSessionCamp());
   device.services.browser.openUrl = () => Promise.reject(new Error('No browser'));

@@ -24,12 +24,13 @@ const SCROLL_MARGIN = 40;
 interface AssignSheetProps {
   camp: Camp;
   initialSelection: AssignmentSelection;
-  /** Called after the closing animation, when the parent component should unmount the sheet. */
-  onClosed: () => void;
+  onAssigned?: (sessionId: string) => void;
+  /** Called after the closing animation, when the sheet can be unmounted. */
+  onHidden: () => void;
 }
 
 /** Opens when it mounts. */
-export function AssignSheet({ camp, initialSelection, onClosed }: AssignSheetProps): ReactElement {
+export function AssignSheet({ camp, initialSelection, onAssigned, onHidden }: AssignSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
@@ -64,6 +65,7 @@ export function AssignSheet({ camp, initialSelection, onClosed }: AssignSheetPro
       return;
     }
     dispatch(assignSession({ childId: child.id, camp, session }));
+    onAssigned?.(session.id);
     setIsOpen(false);
     showSnackbar({
       message: `Added to ${child.first_name}'s plan.`,
@@ -79,7 +81,7 @@ export function AssignSheet({ camp, initialSelection, onClosed }: AssignSheetPro
     subtitle: joinMetadata([camp.name, formatAgeRange(camp)]),
     isVisible: isOpen && isFocused,
     onClose: () => setIsOpen(false),
-    onHidden: isOpen ? undefined : onClosed,
+    onHidden: isOpen ? undefined : onHidden,
   };
 
   if (child === undefined) {

@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { Camp } from '@sunweeks/domain/camp';
-import { getDefaultSession } from '@sunweeks/domain/sessionSelection';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useSelectedSession } from '../../hooks/useSelectedSession';
 import type { PlanningParams } from '../../navigation/routes';
-import { selectCurrentDate } from '../../store/selectors/deviceSelectors';
 import { AssignSheet } from '../assign/AssignSheet';
 import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
@@ -29,12 +27,8 @@ export function CampDetail({
   weekStart,
 }: CampDetailProps): ReactElement {
   const navigation = useNavigation();
-  const currentDate = useAppSelector(selectCurrentDate);
-  const [sessionId, setSessionId] = useState(initialSessionId);
+  const [session, selectSession] = useSelectedSession(camp, initialSessionId, weekStart);
   const [isAssigning, setIsAssigning] = useState(false);
-  const session =
-    camp.sessions.find(({ id }) => id === sessionId) ??
-    getDefaultSession(camp.sessions, currentDate, weekStart);
 
   function reportProblem(): void {
     navigation.navigate('Feedback', { kind: 'feedback', camp: { id: camp.id, name: camp.name } });
@@ -50,7 +44,7 @@ export function CampDetail({
         <CampLocation camp={camp} />
         <CampAssignments campId={camp.id} />
         {camp.active && (
-          <CampSessions camp={camp} selectedSessionId={session?.id} onSelect={setSessionId} />
+          <CampSessions camp={camp} selectedSessionId={session?.id} onSelect={selectSession} />
         )}
         <TextButton label="Report a problem" onPress={reportProblem} />
       </CampDetailLayout>
@@ -61,7 +55,8 @@ export function CampDetail({
         <AssignSheet
           camp={camp}
           initialSelection={{ childId, sessionId: session?.id }}
-          onClosed={() => setIsAssigning(false)}
+          onAssigned={selectSession}
+          onHidden={() => setIsAssigning(false)}
         />
       )}
     </>

@@ -69,7 +69,7 @@ export function SavedScreen(): ReactElement {
         <AssignSheet
           camp={campToAssign}
           initialSelection={{}}
-          onClosed={() => setCampToAssign(null)}
+          onHidden={() => setCampToAssign(null)}
         />
       )}
     </Screen>
