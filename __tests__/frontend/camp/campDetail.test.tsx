@@ -79,6 +79,14 @@ it('says so when the browser cannot open', async () => {
   expect(await screen.findByText("Couldn't open the camp's page.")).toBeOnTheScreen();
 });
 
+it("says so when this year's sessions are all outside the family's summer", async () => {
+  await renderCampDetail(buildTwoSessionCamp(), {
+    summer: { start_date: '2026-08-03', end_date: '2026-08-30' },
+  });
+
+  expect(await screen.findByText('No dates in your summer.')).toBeOnTheScreen();
+});
+
 it('collapses sessions that have ended', async () => {
   await renderCampDetail(buildTwoSessionCamp(), {}, { currentDate: '2026-06-20' });
   await screen.findByRole('button', { name: 'Show 1 ended session' });

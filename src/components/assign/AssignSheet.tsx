@@ -30,7 +30,12 @@ interface AssignSheetProps {
 }
 
 /** Opens when it mounts. */
-export function AssignSheet({ camp, initialSelection, onAssigned, onHidden }: AssignSheetProps): ReactElement {
+export function AssignSheet({
+  camp,
+  initialSelection,
+  onAssigned,
+  onHidden,
+}: AssignSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();

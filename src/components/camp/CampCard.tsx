@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { formatAgeRange } from '@sunweeks/domain/ages';
 import { doRangesOverlap } from '@sunweeks/domain/calendarDate';
@@ -14,7 +14,7 @@ import type { ButtonAction } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
 import { SkeletonBlock } from '../common/Skeleton';
-import { Tag, TagList } from '../common/Tag';
+import { Tag, TagList, type TagProps } from '../common/Tag';
 import { TextButton } from '../common/TextButton';
 import { Touchable } from '../common/Touchable';
 import { PendingMarker } from '../sync/PendingMarker';
@@ -40,8 +40,8 @@ interface CampCardProps
   /** A text button below the details. */
   action?: ButtonAction;
   /** Shown after the age range. */
-  ageTag?: ReactNode;
-  /** What `ageTag` and `children` say, for screen readers, which read the card as one button. */
+  ageTag?: TagProps;
+  /** The text of `children`, for screen readers, which read the card as one button. */
   accessibilityDetails?: string[];
 }
 
@@ -73,6 +73,7 @@ export function CampCard({
     agesText,
     ...camp.activities,
     priceText,
+    ageTag !== undefined && ageTag.label,
     ...accessibilityDetails,
     isPending && 'Pending',
   ];
@@ -102,7 +103,7 @@ export function CampCard({
           </View>
           <TagList>
             <IconText icon="account-child-outline" text={agesText} />
-            {ageTag}
+            {ageTag !== undefined && <Tag {...ageTag} />}
           </TagList>
           <TagList>
             <ActivityTags activities={camp.activities.slice(0, MAX_ACTIVITY_TAG_COUNT)} />

@@ -1,5 +1,8 @@
-import type { Activity, CampFormat, OperatorType } from '@sunweeks/domain/camp';
+import { getCalendarYear } from '@sunweeks/domain/calendarDate';
+import type { Activity, Camp, CampFormat, OperatorType } from '@sunweeks/domain/camp';
+import { statusColors } from '../../theme';
 import type { IconName } from '../common/Icon';
+import type { TagProps } from '../common/Tag';
 
 interface Presentation {
   label: string;
@@ -26,3 +29,15 @@ export const OPERATOR_TYPE_LABELS: Record<OperatorType, string> = {
   private: 'Private',
   municipal: 'Municipal',
 };
+
+export function getApproximateAgeTag(childrenText: string): TagProps {
+  return { label: `approx. for ${childrenText}`, colorPair: statusColors.warning };
+}
+
+/** `camp` must have no session in the planned summer, whose year is `summerYear`. */
+export function describeMissingDates(camp: Camp, summerYear: number): string {
+  const hasSessionInYear = camp.sessions.some(
+    session => getCalendarYear(session.start_date) === summerYear,
+  );
+  return hasSessionInYear ? 'No dates in your summer' : `No ${summerYear} dates yet`;
+}

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useCampAssignments } from '../../hooks/useCampAssignments';
 import { selectPlannedSummer } from '../../store/selectors/documentSelectors';
 import { selectSummerYear } from '../../store/selectors/summerSelectors';
+import { describeMissingDates } from '../camp/campPresentation';
 import { Notice } from '../common/Notice';
 import type { TagProps } from '../common/Tag';
 import { SessionList } from '../session/SessionList';
@@ -33,7 +34,7 @@ export function CampSessions({ camp, ...selectionProps }: CampSessionsProps): Re
         <Notice
           variant="neutral"
           icon="calendar-blank-outline"
-        >{`No summer ${summerYear} dates yet.`}</Notice>
+        >{`${describeMissingDates(camp, summerYear)}.`}</Notice>
       )}
       <SessionList sessions={camp.sessions} getTags={getChildTags} {...selectionProps} />
     </DetailSection>

@@ -8,9 +8,13 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectChildren } from '../../store/selectors/documentSelectors';
 import { selectSummerYear } from '../../store/selectors/summerSelectors';
 import { selectIsSavePending } from '../../store/selectors/syncSelectors';
-import { colors, spacing, statusColors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { ActivityTags } from '../camp/ActivityTags';
-import { FORMAT_PRESENTATIONS, OPERATOR_TYPE_LABELS } from '../camp/campPresentation';
+import {
+  FORMAT_PRESENTATIONS,
+  getApproximateAgeTag,
+  OPERATOR_TYPE_LABELS,
+} from '../camp/campPresentation';
 import { ChildTag } from '../child/ChildTag';
 import { AppText } from '../common/AppText';
 import { Tag, TagList } from '../common/Tag';
@@ -22,7 +26,7 @@ function AgeFitTag({ camp, child }: { camp: Camp; child: Child }): ReactElement 
     case 'exact':
       return <ChildTag childId={child.id} icon="check" label={`Fits ${child.first_name}`} />;
     case 'approximate':
-      return <Tag colorPair={statusColors.warning} label={`approx. for ${child.first_name}`} />;
+      return <Tag {...getApproximateAgeTag(child.first_name)} />;
     case 'none':
       return null;
   }

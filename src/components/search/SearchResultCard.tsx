@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { getAgeMatch } from '@sunweeks/domain/ages';
-import { doRangesOverlap, getCalendarYear } from '@sunweeks/domain/calendarDate';
+import { doRangesOverlap } from '@sunweeks/domain/calendarDate';
 import type { Camp } from '@sunweeks/domain/camp';
 import { getDistanceMiles } from '@sunweeks/domain/distance';
 import type { SearchQuery } from '@sunweeks/domain/searchQuery';
@@ -11,10 +11,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectResultChildren } from '../../store/selectors/searchSelectors';
 import { selectSummerWeeks, selectSummerYear } from '../../store/selectors/summerSelectors';
 import { campSeen } from '../../store/slices/campsSlice';
-import { statusColors } from '../../theme';
 import { CampCard } from '../camp/CampCard';
+import { describeMissingDates, getApproximateAgeTag } from '../camp/campPresentation';
 import { IconText } from '../common/IconText';
-import { Tag } from '../common/Tag';
 import { WeekBar } from '../common/WeekBar';
 import { formatChildLabels } from './searchLabels';
 
@@ -22,16 +21,6 @@ interface SearchResultCardProps {
   camp: Camp;
   /** The query that `camp` matched. */
   query: SearchQuery;
-}
-
-function describeOfferedWeeks(camp: Camp, offeredWeekCount: number, summerYear: number): string {
-  if (offeredWeekCount > 0) {
-    return `Sessions in ${formatCount(offeredWeekCount, 'week')}`;
-  }
-  const hasSessionInYear = camp.sessions.some(
-    session => getCalendarYear(session.start_date) === summerYear,
-  );
-  return hasSessionInYear ? 'No dates in your summer' : `No ${summerYear} dates yet`;
 }
 
 export const SearchResultCard = memo(function SearchResultCard({
@@ -45,12 +34,17 @@ export const SearchResultCard = memo(function SearchResultCard({
   const approximateChildren = useAppSelector(selectResultChildren).filter(
     child => getAgeMatch(camp, child.age) === 'approximate',
   );
-  const ageText =
-    approximateChildren.length > 0 ? `approx. for ${formatChildLabels(approximateChildren)}` : null;
+  const ageTag =
+    approximateChildren.length > 0
+      ? getApproximateAgeTag(formatChildLabels(approximateChildren))
+      : undefined;
   const offeredWeeks = weeks.filter(week =>
     camp.sessions.some(session => doRangesOverlap(session, week)),
   );
-  const weeksText = describeOfferedWeeks(camp, offeredWeeks.length, summerYear);
+  const weeksText =
+    offeredWeeks.length > 0
+      ? `Sessions in ${formatCount(offeredWeeks.length, 'week')}`
+      : describeMissingDates(camp, summerYear);
 
   function openCamp(): void {
     const { childIds, weekStart } = query.filters;
@@ -66,8 +60,8 @@ export const SearchResultCard = memo(function SearchResultCard({
     <CampCard
       camp={camp}
       distanceMiles={getDistanceMiles(query.location, camp)}
-      ageTag={ageText !== null && <Tag label={ageText} colorPair={statusColors.warning} />}
-      accessibilityDetails={ageText === null ? [weeksText] : [ageText, weeksText]}
+      ageTag={ageTag}
+      accessibilityDetails={[weeksText]}
       onPress={openCamp}
     >
       <View style={styles.weeks}>
