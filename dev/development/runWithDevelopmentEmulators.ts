@@ -3,20 +3,14 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Readable, Writable } from 'node:stream';
 import { EMULATOR_PROJECT_ID } from '../emulators/emulatorSettings';
 import { FIREBASE_CLI_ENVIRONMENT } from '../emulators/firebaseCliEnvironment';
 import { PROJECT_DIRECTORY } from '../projectPaths';
+import { forwardOutput } from './forwardOutput';
 
 // The CLI locates the emulators to export through a file in TMPDIR that is named after the project
 // id. In a shared TMPDIR, that file could point to the emulators of a concurrent `npm test`.
 const TEMPORARY_DIRECTORY = path.join(tmpdir(), 'sunweeks-dev');
-
-/** Discards the write errors of a closed terminal, which would crash the CLI before its export. */
-function forwardOutput(source: Readable, destination: Writable): void {
-  source.on('data', chunk => destination.write(chunk));
-  destination.on('error', () => {});
-}
 
 /**
  * Runs `command` while the emulators listen on their default ports. Aborting `stopSignal` closes

@@ -69,7 +69,7 @@
     </style>
   </head>
   <body>
-    <div id="root"><p>Building the preview…</p></div>
+    <div id="root"><p>Building the preview. The first build can take a few minutes.</p></div>
     <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
   </body>
 </html>
