@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ServiceError } from '../../../src/services/serviceError';
+import { deleteChild } from '../../../src/store/thunks/childThunks';
+import { saveCamp } from '../../../src/store/thunks/planThunks';
+import { expectServerDocuments, waitForHeadingRemoval } from '../../support/accountActions';
 import { pressControl, setDeviceOnline } from '../../support/renderApp';
-import { buildPlanCamp, expectServerCampNames, renderPlan } from './renderPlan';
+import { startSignedInDevice } from '../../support/testDevice';
+import { buildPlanCamp, renderPlan } from './renderPlan';
 
 const OPEN_WEEK_LABEL = 'Ava, week of Jul 6: Open';
 
@@ -21,7 +26,7 @@ describe('the open week sheet', () => {
       await screen.findByLabelText('Ava, week of Jul 6: Code Cabin, 9 am – 3 pm, Pending'),
     ).toBeOnTheScreen();
     await setDeviceOnline(device, true);
-    await expectServerCampNames('assignments', account, ['Code Cabin']);
+    await expectServerDocuments('assignments', account.uid, [{ camp_name: 'Code Cabin' }]);
   });
 
   it('ignores a press on another camp while it closes', async () => {
@@ -67,6 +72,36 @@ describe('the open week sheet', () => {
 
     expect(rows).toHaveLength(20);
     expect(screen.getAllByLabelText(/^Assign /)).toHaveLength(21);
+  });
+
+  it("counts the saved camps that haven't loaded", async () => {
+    const { account, device } = await renderPlan();
+    jest
+      .spyOn(device.services.catalog, 'fetchCamps')
+      .mockRejectedValue(new ServiceError('network', 'fetchCamps failed'));
+    const otherDevice = await startSignedInDevice(account);
+    otherDevice.dispatch(saveCamp(buildPlanCamp('Code Cabin')));
+
+    await pressControl(OPEN_WEEK_LABEL);
+
+    expect(await screen.findByText("1 saved camp hasn't loaded yet.")).toBeOnTheScreen();
+  });
+
+  it('closes when another device deletes the child', async () => {
+    const { account } = await openSheet();
+    const otherDevice = await startSignedInDevice(account);
+
+    otherDevice.dispatch(deleteChild(account.childIds[0]));
+
+    await waitForHeadingRemoval('Week of Jul 6');
+  });
+
+  it('disables its search while the device is offline', async () => {
+    const { device } = await openSheet();
+
+    await setDeviceOnline(device, false);
+
+    expect(screen.getByRole('button', { name: 'Search needs a connection' })).toBeDisabled();
   });
 
   it("searches with the child's age and the week", async () => {

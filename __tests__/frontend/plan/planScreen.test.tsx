@@ -1,11 +1,12 @@
 import { RefreshControl } from 'react-native';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { PlanScreen } from '../../../src/screens/plan/PlanScreen';
+import { expectServerDocuments } from '../../support/accountActions';
 import { getAdminFirestore } from '../../support/adminClient';
 import { buildSession } from '../../support/campBuilders';
 import { openTab, pressControl, renderSignedInApp } from '../../support/renderApp';
 import { writeCamps } from '../../support/seedCamps';
-import { buildPlanCamp, expectServerCampNames, renderPlan } from './renderPlan';
+import { buildPlanCamp, renderPlan } from './renderPlan';
 
 const AVA_BLOCK_LABEL = 'Ava, week of Jul 6: Code Cabin, 9 am – 3 pm';
 
@@ -118,8 +119,8 @@ describe('removing an assignment', () => {
       await pressControl('Remove assignment');
 
       expect(await screen.findByLabelText('Ava, week of Jul 6: Open')).toBeOnTheScreen();
-      await expectServerCampNames('assignments', account, []);
-      await expectServerCampNames('saves', account, ['Code Cabin']);
+      await expectServerDocuments('assignments', account.uid, []);
+      await expectServerDocuments('saves', account.uid, [{ camp_name: 'Code Cabin' }]);
     },
   );
 });

@@ -1,10 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getAdminFirestore } from '../../support/adminClient';
 import { buildSession } from '../../support/campBuilders';
 import { openTab, renderSignedInApp } from '../../support/renderApp';
 import { writeCamps } from '../../support/seedCamps';
 import { buildFargoCamp } from '../../support/syncScenario';
-import { readServerCollection, type TestAccountOptions } from '../../support/testAccount';
+import type { TestAccountOptions } from '../../support/testAccount';
 
 /** Builds a camp with one session, by default on July 6 to 10 for $325. */
 export function buildPlanCamp(name, sessionFields = {}, campFields = {}) {
@@ -26,11 +26,4 @@ export async function renderPlan(options: TestAccountOptions = {}) {
   await openTab('Plan');
   await screen.findByText(/^Jul 6 – 26(?!.*not loaded)/);
   return scenario;
-}
-
-export async function expectServerCampNames(collectionId, account, expectedNames) {
-  await waitFor(async () => {
-    const documents = Object.values(await readServerCollection(collectionId, account.uid));
-    expect(documents.map(document => document.camp_name)).toEqual(expectedNames);
-  });
 }

@@ -9,6 +9,9 @@ import { AppText } from '../common/AppText';
 /** A longer name wraps, so it is set in a smaller type. */
 const MAX_SHORT_NAME_LENGTH = 11;
 
+/** In a narrower column the count is always below the name, so that all headers align. */
+const MIN_SINGLE_LINE_WIDTH = 150;
+
 interface ChildColumnHeaderProps {
   plan: ChildPlan;
   width: number;
@@ -27,7 +30,7 @@ export function ChildColumnHeader({ plan, width }: ChildColumnHeaderProps): Reac
       <View style={styles.texts}>
         <AppText
           variant={child.first_name.length > MAX_SHORT_NAME_LENGTH ? 'tag' : 'cardTitle'}
-          style={styles.name}
+          style={[styles.name, width < MIN_SINGLE_LINE_WIDTH && styles.fullWidthName]}
         >
           {child.first_name}
         </AppText>
@@ -43,4 +46,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   name: { maxWidth: '100%' },
+  fullWidthName: { width: '100%' },
 });

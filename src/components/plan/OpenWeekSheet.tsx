@@ -4,6 +4,7 @@ import { formatMonthDay } from '@sunweeks/domain/dateFormatting';
 import type { SessionSuggestion } from '@sunweeks/domain/planSuggestions';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { selectIsOnline } from '../../store/selectors/deviceSelectors';
 import { selectChildPlan, selectSessionSuggestions } from '../../store/selectors/planSelectors';
 import { assignSession, removeAssignment } from '../../store/thunks/planThunks';
 import { Button } from '../common/Button';
@@ -21,9 +22,10 @@ export function OpenWeekSheet({ child, week, onHidden }: OpenWeekSheetProps): Re
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const [isClosed, setIsClosed] = useState(false);
+  const isOnline = useAppSelector(selectIsOnline);
+  const [isOpen, setIsOpen] = useState(true);
   const isChildDeleted = useAppSelector(state => selectChildPlan(state, child.id) === undefined);
-  const isVisible = !isClosed && !isChildDeleted;
+  const isVisible = isOpen && !isChildDeleted;
   // A closing sheet keeps its list, in which every row would now clash with the new assignment.
   const suggestions = useAppSelector(
     state => selectSessionSuggestions(state, child.id, week),
@@ -34,16 +36,16 @@ export function OpenWeekSheet({ child, week, onHidden }: OpenWeekSheetProps): Re
     if (!isVisible) {
       return;
     }
-    setIsClosed(true);
+    setIsOpen(false);
     const assignmentId = dispatch(assignSession({ childId: child.id, camp, session }));
     showSnackbar({
-      message: `${camp.name} is in ${child.first_name}'s plan.`,
+      message: `Added to ${child.first_name}'s plan.`,
       action: { label: 'Undo', onPress: () => dispatch(removeAssignment(assignmentId)) },
     });
   }
 
   function openSearch(): void {
-    setIsClosed(true);
+    setIsOpen(false);
     navigation.navigate('Tabs', {
       screen: 'Search',
       params: { childId: child.id, weekStart: week.start_date },
@@ -59,11 +61,12 @@ export function OpenWeekSheet({ child, week, onHidden }: OpenWeekSheetProps): Re
         <Button
           variant={suggestions.length === 0 ? 'primary' : 'secondary'}
           icon="magnify"
-          label="Search this week"
+          label={isOnline ? 'Search this week' : 'Search needs a connection'}
+          isDisabled={!isOnline}
           onPress={openSearch}
         />
       }
-      onClose={() => setIsClosed(true)}
+      onClose={() => setIsOpen(false)}
       onHidden={onHidden}
     >
       <SuggestionList

@@ -21,6 +21,9 @@ import { OutsideSummerList } from './OutsideSummerList';
 import { useGridLayout } from './useGridLayout';
 import { WeekColumn } from './WeekColumn';
 
+/** Lets the last week scroll above the snackbar that follows each assignment. */
+const BOTTOM_PADDING = 84;
+
 interface PlanGridProps {
   plans: ChildPlan[];
   onOpenWeekPress: (openWeek: OpenWeek) => void;
@@ -102,7 +105,7 @@ export const PlanGrid = memo(function PlanGrid({
 
 const styles = StyleSheet.create({
   headerViewport: { flexDirection: 'row', overflow: 'hidden' },
-  content: { gap: spacing.xl, paddingBottom: spacing.xl },
+  content: { gap: spacing.xl, paddingBottom: BOTTOM_PADDING },
   grid: { flexDirection: 'row' },
   columns: { flexDirection: 'row', gap: GRID_GAP, paddingRight: spacing.lg },
 });
