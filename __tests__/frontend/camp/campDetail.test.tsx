@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildSession } from '../../support/campBuilders';
 import { openTab, pressControl, restartApp, setDeviceOnline } from '../../support/renderApp';
 import { AVA, buildSavedCamp, LEO, renderCampDetail } from '../../support/renderSavedCamps';
@@ -22,6 +23,14 @@ it('says which children the camp fits', async () => {
   const fitTags = await screen.findAllByText(/^Fits|^approx\./);
 
   expect(fitTags.map(tag => tag.props.children)).toEqual(['Fits Ava', 'approx. for Leo']);
+});
+
+it('uses a light status bar over the night cover of an overnight camp', async () => {
+  await renderCampDetail(buildSavedCamp({ format: 'overnight' }));
+
+  const barStyles = screen.UNSAFE_getAllByType(StatusBar).map(bar => bar.props.barStyle);
+
+  expect(barStyles).toContain('light-content');
 });
 
 it('shows no price for a session without one', async () => {
@@ -101,7 +110,7 @@ it('removes an assignment after asking', async () => {
   await pressControl("Remove Ava's assignment, Jul 6 – 10");
   await pressControl('Remove assignment');
 
-  expect(screen.queryByText('In your plan')).toBeNull();
+  await waitFor(() => expect(screen.queryAllByText('In your plan').length).toBe(0));
 });
 
 it('offers neither Register nor assigning for an inactive camp', async () => {

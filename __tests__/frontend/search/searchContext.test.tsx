@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PlanningParams } from '../../../src/navigation/routes';
 import { CampDetailScreen } from '../../../src/screens/camp/CampDetailScreen';
 import { SearchScreen } from '../../../src/screens/search/SearchScreen';
@@ -52,6 +53,19 @@ describe('a child and a week from another tab', () => {
 
     await expectCardNames(['July Robots']);
     expect(screen.getByLabelText('Search camps')).toHaveDisplayValue('');
+  });
+
+  it("scroll the child's chip to the centre of a 750-point window", async () => {
+    await renderSearchForChildAndWeek();
+    const layout = { x: 800, y: 0, width: 100, height: 44 };
+
+    fireEvent(screen.getByRole('radio', { name: 'Ava, 10' }), 'layout', {
+      nativeEvent: { layout },
+    });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+      expect.objectContaining({ x: 475 }),
+    );
   });
 
   it('do not apply again on a return through the tab bar', async () => {

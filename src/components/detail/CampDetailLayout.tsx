@@ -1,16 +1,17 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Animated, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
 import type { Camp } from '@sunweeks/domain/camp';
 import { colors, MIN_TOUCH_TARGET_SIZE, radii, shadows, spacing } from '../../theme';
 import { CampCover } from '../camp/CampCover';
 import { SaveButton } from '../camp/SaveButton';
 import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
+import { useTitleBarFade } from './useTitleBarFade';
 
 const COVER_ASPECT_RATIO = 1.6;
 const HEADER_HEIGHT = MIN_TOUCH_TARGET_SIZE + spacing.md;
-const HEADER_FADE_DISTANCE = 30;
 
 interface CampDetailLayoutProps extends PropsWithChildren {
   /** Null while the camp loads. */
@@ -21,13 +22,8 @@ interface CampDetailLayoutProps extends PropsWithChildren {
 export function CampDetailLayout({ camp, children }: CampDetailLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const coverHeight = useWindowDimensions().width / COVER_ASPECT_RATIO;
-  const [scrollY] = useState(() => new Animated.Value(0));
-  const fadeEnd = coverHeight - radii.sheet - insets.top - HEADER_FADE_DISTANCE;
-  const titleBarOpacity = scrollY.interpolate({
-    inputRange: [fadeEnd - HEADER_FADE_DISTANCE, fadeEnd],
-    outputRange: [0, 1],
-    extrapolate: 'clamp',
-  });
+  const titleBar = useTitleBarFade(coverHeight - radii.sheet - insets.top - HEADER_HEIGHT / 2);
+  const isNightCoverOnTop = useIsFocused() && camp?.format === 'overnight' && !titleBar.isVisible;
   const headerStyle = [
     styles.header,
     { height: insets.top + HEADER_HEIGHT, paddingTop: insets.top },
@@ -35,9 +31,10 @@ export function CampDetailLayout({ camp, children }: CampDetailLayoutProps): Rea
 
   return (
     <View style={styles.screen}>
+      {isNightCoverOnTop && <StatusBar animated barStyle="light-content" />}
       <Animated.View
         aria-hidden
-        style={[headerStyle, styles.titleBar, { opacity: titleBarOpacity }]}
+        style={[headerStyle, styles.titleBar, { opacity: titleBar.opacity }]}
       >
         <AppText variant="cardTitle" numberOfLines={1}>
           {camp?.name}
@@ -47,12 +44,7 @@ export function CampDetailLayout({ camp, children }: CampDetailLayoutProps): Rea
         <BackButton />
         {camp !== null && <SaveButton camp={camp} isElevated />}
       </View>
-      <Animated.ScrollView
-        scrollEventThrottle={16}
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
-          useNativeDriver: true,
-        })}
-      >
+      <Animated.ScrollView scrollEventThrottle={16} onScroll={titleBar.handleScroll}>
         <View style={[styles.cover, { height: coverHeight }]}>
           {camp !== null && <CampCover camp={camp} style={StyleSheet.absoluteFill} />}
         </View>

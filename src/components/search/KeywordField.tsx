@@ -13,7 +13,7 @@ const KEYWORD_DEBOUNCE_MS = 200;
 const ICON_SIZE = 22;
 
 interface KeywordFieldProps {
-  /** The keyword of the displayed query. The field's text is ahead of it while the parent types. */
+  /** The keyword of the displayed query. It follows the typed text after a debounce. */
   keyword: string;
   isDisabled: boolean;
 }
@@ -48,7 +48,9 @@ export function KeywordField({ keyword, isDisabled }: KeywordFieldProps): ReactE
     <View style={[styles.field, isDisabled && styles.disabledField]}>
       <View style={styles.icon}>
         {isUpdating ? (
-          <ActivityIndicator accessible aria-label="Updating results" color={colors.primary} />
+          <View accessible aria-label="Updating results">
+            <ActivityIndicator color={colors.primary} />
+          </View>
         ) : (
           <Icon name="magnify" size={ICON_SIZE} color={colors.secondaryText} />
         )}

@@ -13,14 +13,8 @@ export function ResultsSummary({ results }: { results: SearchResults }): ReactEl
   const children = useAppSelector(selectResultChildren);
   return (
     <View style={styles.summary}>
-      <View style={styles.row}>
-        <AppText
-          role="status"
-          aria-live="polite"
-          variant="metadata"
-          color={colors.secondaryText}
-          style={styles.count}
-        >
+      <View aria-live="polite" style={styles.row}>
+        <AppText role="status" variant="metadata" color={colors.secondaryText} style={styles.count}>
           <AppText variant="label">{formatCount(results.totalCount, 'camp')}</AppText>
           {children.length > 0 && ` for ${formatChildLabels(children)}`}
         </AppText>

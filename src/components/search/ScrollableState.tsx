@@ -1,21 +1,22 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 
-/** Holds an empty or error state at the top, where the open keyboard does not cover its title. */
+/** Centres an empty or error state in the area above the keyboard. */
 export function ScrollableState({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm },
+  container: { flex: 1 },
+  content: { flexGrow: 1 },
 });
