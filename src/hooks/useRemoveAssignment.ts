@@ -5,7 +5,7 @@ import { removeAssignment } from '../store/thunks/planThunks';
 import { useAppDispatch } from './useAppStore';
 import { useConfirmation } from './useConfirmation';
 
-/** Returns a function that asks, then removes the whole assignment. */
+/** Returns a function that removes an assignment after a confirmation. */
 export function useRemoveAssignment(): (assignment: Assignment, child: Child) => Promise<void> {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();

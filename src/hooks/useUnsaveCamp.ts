@@ -5,12 +5,9 @@ import { unsaveCamp } from '../store/thunks/planThunks';
 import { useAppStore } from './useAppStore';
 import { useConfirmation } from './useConfirmation';
 
-type UnsaveCamp = (camp: { id: string; name: string }) => Promise<boolean>;
+type UnsaveCamp = (camp: { id: string; name: string }) => Promise<void>;
 
-/**
- * Returns the one way to unsave a camp. It asks first when assignments depend on the save, and
- * resolves with false when the parent declines.
- */
+/** Returns a function that unsaves a camp, after a confirmation if it has assignments. */
 export function useUnsaveCamp(): UnsaveCamp {
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
@@ -28,11 +25,10 @@ export function useUnsaveCamp(): UnsaveCamp {
           confirmLabel: 'Remove',
         });
         if (!isConfirmed) {
-          return false;
+          return;
         }
       }
-      store.dispatch(unsaveCamp(camp.id));
-      return true;
+      store.dispatch(unsaveCamp(camp.id, assignments));
     },
     [requestConfirmation, store],
   );

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { expectServerDocuments } from '../../support/accountActions';
 import { buildCamp, buildSession } from '../../support/campBuilders';
 import {
   openTab,
@@ -9,20 +10,12 @@ import {
 } from '../../support/renderApp';
 import { buildSavedCamp, renderCampDetail } from '../../support/renderSavedCamps';
 import { seedCamps } from '../../support/seedCamps';
-import { readServerCollection } from '../../support/testAccount';
 import { createTestDevice } from '../../support/testDevice';
 
 const NASHVILLE = { zip: '37203', lat: 36.1504, lng: -86.7916 };
 const JULY_7_TO_11 = { start_date: '2026-07-07', end_date: '2026-07-11' };
 
 beforeAll(() => seedCamps([buildCamp({ ...NASHVILLE, name: 'Falls Art Studio' })]));
-
-async function waitForServerSaves(account, expectedCampNames) {
-  await waitFor(async () => {
-    const saves = Object.values(await readServerCollection('saves', account.uid));
-    expect(saves.map(save => save.camp_name)).toEqual(expectedCampNames);
-  });
-}
 
 describe('acceptance check 3: save and sync', () => {
   it('lists a result in Saved after a tap on its heart', async () => {
@@ -39,7 +32,7 @@ describe('acceptance check 3: save and sync', () => {
   it('lists the save on a second device', async () => {
     const { account } = await renderSignedInApp({ location: NASHVILLE });
     await pressControl('Save Falls Art Studio');
-    await waitForServerSaves(account, ['Falls Art Studio']);
+    await expectServerDocuments('saves', account.uid, [{ camp_name: 'Falls Art Studio' }]);
     screen.unmount();
 
     const secondDevice = await createTestDevice();
@@ -179,7 +172,7 @@ describe('acceptance check 10: offline save', () => {
 
     await setDeviceOnline(device, true);
 
-    await waitForServerSaves(account, ['Falls Art Studio']);
+    await expectServerDocuments('saves', account.uid, [{ camp_name: 'Falls Art Studio' }]);
     await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
   });
 });

@@ -5,6 +5,7 @@ import { doRangesOverlap } from '@sunweeks/domain/calendarDate';
 import type { Camp } from '@sunweeks/domain/camp';
 import { formatDistance } from '@sunweeks/domain/distance';
 import { summarizePrices } from '@sunweeks/domain/prices';
+import { joinLabelParts } from '@sunweeks/domain/textFormatting';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectPlannedSummer } from '../../store/selectors/documentSelectors';
 import { selectIsSavePending } from '../../store/selectors/syncSelectors';
@@ -35,7 +36,7 @@ interface CampCardProps
   camp: Camp;
   distanceMiles: number;
   onPress: () => void;
-  /** Replaces the heart's default way of unsaving. */
+  /** Replaces the default unsave handler of `SaveButton`. */
   onUnsave?: () => void;
   /** A text button below the details. */
   action?: ButtonAction;
@@ -81,7 +82,7 @@ export function CampCard({
   return (
     <Card>
       <Touchable
-        label={labelParts.filter(Boolean).join(', ')}
+        label={joinLabelParts(labelParts)}
         onPress={onPress}
         style={styles.content}
         {...accessibilityProps}

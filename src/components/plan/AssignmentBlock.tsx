@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getConflictSeverity } from '@sunweeks/domain/conflicts';
 import type { PlanEntry } from '@sunweeks/domain/plan';
 import { describeEntry, formatMark, formatWeeks } from '@sunweeks/domain/planFormatting';
+import { joinLabelParts } from '@sunweeks/domain/textFormatting';
 import type { Child } from '@sunweeks/domain/userDocuments';
 import { listCoveredWeekStarts } from '@sunweeks/domain/weekCoverage';
 import { getWeekStart } from '@sunweeks/domain/weeks';
@@ -57,7 +58,7 @@ export function AssignmentBlock({
   const borderColor = getConflictSeverity(entry.conflictKinds) === null ? plainBorderColor : color;
 
   const weeksText = entry.weeks.length === 0 ? 'outside your summer' : formatWeeks(entry.weeks);
-  const labelTexts = [
+  const labelParts = [
     entry.camp_name,
     dateText,
     ...scheduleTexts,
@@ -67,7 +68,7 @@ export function AssignmentBlock({
 
   return (
     <PlanBlock
-      label={`${child.first_name}, ${weeksText}: ${labelTexts.filter(Boolean).join(', ')}`}
+      label={`${child.first_name}, ${weeksText}: ${joinLabelParts(labelParts)}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => removeAssignment(entry, child)}
       onPress={openCampDetail}

@@ -7,13 +7,13 @@ import { formatHoursText } from '@sunweeks/domain/hours';
 import { formatPartialWeek } from '@sunweeks/domain/planFormatting';
 import type { SessionSuggestion } from '@sunweeks/domain/planSuggestions';
 import { summarizePrices } from '@sunweeks/domain/prices';
-import { joinMetadata } from '@sunweeks/domain/textFormatting';
+import { joinLabelParts, joinMetadata } from '@sunweeks/domain/textFormatting';
 import { colors, radii, spacing, statusColors } from '../../theme';
 import { CampCover } from '../camp/CampCover';
 import { FORMAT_PRESENTATIONS } from '../camp/campPresentation';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Tag, TagList, type TagProps } from '../common/Tag';
+import { TagList, type TagProps } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { MARK_PRESENTATIONS } from './markPresentation';
 
@@ -54,14 +54,14 @@ export function SuggestionRow({ suggestion, week, onPress }: SuggestionRowProps)
   ];
   const priceText = summarizePrices([session]) ?? session.price_text?.trim() ?? '';
   const tags = listWarningTags(suggestion, week);
-  const labelTexts = [
+  const labelParts = [
     `Assign ${camp.name}`,
     ...detailTexts,
     priceText,
     ...tags.map(tag => tag.label),
   ];
   return (
-    <Touchable label={labelTexts.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+    <Touchable label={joinLabelParts(labelParts)} onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         <CampCover camp={camp} style={styles.cover} />
         <View style={styles.texts}>
@@ -73,13 +73,7 @@ export function SuggestionRow({ suggestion, week, onPress }: SuggestionRowProps)
         </View>
         <Icon name="plus-circle" size={28} color={colors.primary} />
       </View>
-      {tags.length > 0 && (
-        <TagList>
-          {tags.map((tag, index) => (
-            <Tag key={index} {...tag} />
-          ))}
-        </TagList>
-      )}
+      {tags.length > 0 && <TagList tags={tags} />}
     </Touchable>
   );
 }

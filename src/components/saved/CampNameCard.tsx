@@ -12,7 +12,7 @@ interface CampNameCardProps extends PropsWithChildren {
   onUnsave: () => void;
 }
 
-/** Stands for a saved camp of which only the name is known: not loaded yet, or deleted. */
+/** The card of a saved camp of which only the name is known: not loaded yet, or deleted. */
 export function CampNameCard({
   campName,
   isRemoved,

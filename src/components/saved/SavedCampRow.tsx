@@ -10,7 +10,7 @@ import { selectCachedCamp } from '../../store/selectors/campSelectors';
 import { selectProfile } from '../../store/selectors/documentSelectors';
 import { saveCamp } from '../../store/thunks/planThunks';
 import { CampCard } from '../camp/CampCard';
-import { Tag, TagList } from '../common/Tag';
+import { TagList } from '../common/Tag';
 import { CampNameCard } from './CampNameCard';
 import { listSavedCampTags } from './savedCampTags';
 import { SwipeToRemove } from './SwipeToRemove';
@@ -39,13 +39,7 @@ export const SavedCampRow = memo(function SavedCampRow({
   const [isSwipeOpen, setIsSwipeOpen] = useState(false);
   const isUnassigned = campAssignments.length === 0;
   const tags = listSavedCampTags(campAssignments, status === 'removed');
-  const tagList = tags.length > 0 && (
-    <TagList>
-      {tags.map((tag, index) => (
-        <Tag key={index} {...tag} />
-      ))}
-    </TagList>
-  );
+  const tagList = tags.length > 0 && <TagList tags={tags} />;
 
   function openDetail(): void {
     // A tap on an open row only closes it.

@@ -4,14 +4,14 @@ import { countDays, getCalendarYear } from '@sunweeks/domain/calendarDate';
 import type { Session } from '@sunweeks/domain/camp';
 import { formatDateRange, formatWeekdayRange } from '@sunweeks/domain/dateFormatting';
 import { formatHoursText } from '@sunweeks/domain/hours';
-import { formatCount, joinMetadata } from '@sunweeks/domain/textFormatting';
+import { formatCount, joinLabelParts, joinMetadata } from '@sunweeks/domain/textFormatting';
 import { DAYS_PER_WEEK } from '@sunweeks/domain/weeks';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSummerYear } from '../../store/selectors/summerSelectors';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Tag, TagList, type TagProps } from '../common/Tag';
+import { TagList, type TagProps } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 
 /** A longer price goes on a line of its own. */
@@ -41,9 +41,7 @@ export function SessionRow({ session, tags, isSelected, onSelect }: SessionRowPr
   const scheduleText = formatSchedule(session);
   const priceText = session.price_text?.trim() ?? '';
   const isPriceInline = priceText.length <= MAX_INLINE_PRICE_LENGTH;
-  const label = [datesText, scheduleText, priceText, ...tags.map(tag => tag.label)]
-    .filter(Boolean)
-    .join(', ');
+  const label = joinLabelParts([datesText, scheduleText, priceText, ...tags.map(tag => tag.label)]);
 
   return (
     <Touchable
@@ -59,13 +57,10 @@ export function SessionRow({ session, tags, isSelected, onSelect }: SessionRowPr
         color={isSelected ? colors.primary : colors.secondaryText}
       />
       <View style={styles.details}>
-        <TagList>
+        <TagList tags={tags}>
           <AppText variant="cardTitle" style={styles.dates}>
             {datesText}
           </AppText>
-          {tags.map((tag, index) => (
-            <Tag key={index} {...tag} />
-          ))}
         </TagList>
         <AppText variant="metadata" color={colors.secondaryText}>
           {scheduleText}
