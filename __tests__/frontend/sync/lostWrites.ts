@@ -67,7 +67,11 @@ function isWriteAccountedFor(record: RecordedWrite, history: RecordedWrite[], se
       return (
         !(getSaveId(write.user_id, write.camp_id) in server.saves) ||
         hasWrite(unseenRecords, { type: 'save_camp', camp_id: write.camp_id }) ||
-        hasWrite(unseenRecords, { type: 'assign_session', camp_id: write.camp_id })
+        hasWrite(unseenRecords, { type: 'assign_session', camp_id: write.camp_id }) ||
+        // A pending child deletion hides assignments, which return if it loses to a later edit.
+        Object.values(server.assignments).some(
+          ({ id, camp_id }) => camp_id === write.camp_id && !write.assignment_ids.includes(id),
+        )
       );
     case 'assign_session':
       return (
