@@ -13,8 +13,8 @@ export type RequestConfirmation = (options: ConfirmationOptions) => Promise<bool
 export const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
 /**
- * Returns a function that asks before a destructive action and resolves with the answer. Do not
- * call it while a sheet is open, because iOS shows one modal at a time.
+ * Returns a function that asks before a destructive action. iOS presents one modal at a time, so
+ * the function resolves only after the dialog has closed, and must not be called over an open sheet.
  */
 export function useConfirmation(): RequestConfirmation {
   return useRequiredContext(ConfirmationContext, 'ConfirmationProvider');
