@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { ActionBar } from './ActionBar';
 import { BackButton } from './BackButton';
+import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -20,9 +20,7 @@ export function FormLayout({ title, footer, children }: FormLayoutProps): ReactE
       {/* Android is edge-to-edge and does not resize the window, so it needs `padding` too. */}
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         {title !== undefined && <ScreenHeader title={title} leading={<BackButton />} />}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView>{children}</FormScrollView>
         {footer !== undefined && <ActionBar>{footer}</ActionBar>}
       </KeyboardAvoidingView>
     </Screen>
@@ -31,11 +29,4 @@ export function FormLayout({ title, footer, children }: FormLayoutProps): ReactE
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xxl + spacing.xl,
-  },
 });
