@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, CONTROL_HEIGHT, radii, spacing, statusColors } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ export function FormField({
   children,
 }: FormFieldProps): ReactElement {
   const hasError = errorMessage !== undefined;
+  useAnnouncement(hasError ? `${label}: ${errorMessage}` : null);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label" color={colors.secondaryText}>
@@ -37,7 +39,6 @@ export function FormField({
           <Icon name="alert-circle" size={16} color={statusColors.danger.foreground} />
           <AppText
             role="alert"
-            aria-live="polite"
             variant="metadata"
             color={statusColors.danger.foreground}
             style={styles.errorText}

@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing, statusColors, type StatusVariant } from '../../theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -29,16 +30,12 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { foreground, background } = statusColors[variant];
+  const isUrgent = variant === 'danger' || variant === 'warning';
+  useAnnouncement(isUrgent ? Children.toArray(children).join('') : null);
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]}>
       <Icon name={icon} color={foreground} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="control"
-        color={foreground}
-        style={styles.text}
-      >
+      <AppText role="alert" variant="control" color={foreground} style={styles.text}>
         {children}
       </AppText>
       {action !== undefined && <TextButton color={foreground} {...action} />}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,14 +44,16 @@ export function Sheet({
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.inverseSurface}
+      // Screen readers stop on the default backdrop, which has no label.
+      customBackdrop={
+        <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
+      }
       backdropOpacity={0.5}
       deviceHeight={frame.height}
       statusBarTranslucent
@@ -80,6 +82,7 @@ export function Sheet({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
             contentContainerStyle={[
               styles.content,
               footer === undefined && { paddingBottom: insets.bottom + spacing.lg },
@@ -96,6 +99,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.inverseSurface },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

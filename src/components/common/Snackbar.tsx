@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -11,10 +12,7 @@ interface SnackbarProps {
 }
 
 export function Snackbar({ message, actions }: SnackbarProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <View style={styles.snackbar}>
       <AppText variant="control" color={colors.inverseText} style={styles.message}>
