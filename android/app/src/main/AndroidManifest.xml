@@ -19,6 +19,7 @@
         </intent>
     </queries>
 
+    <!-- The text is English only, so a right-to-left device language must not mirror the layout. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -29,7 +30,8 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
