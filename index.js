@@ -1,11 +1,11 @@
 // Hermes lacks crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
-import { getReactNativePersistence } from 'firebase/auth';
 import { createElement } from 'react';
 import { Config } from 'react-native-config';
 import { App } from './App';
 import { parseAppConfig } from './src/config/appConfig';
 import { ConfigurationErrorScreen } from './src/screens/startup/ConfigurationErrorScreen';
+import { createAuthPersistence } from './src/services/firebase/authPersistence';
 import { createFirebaseServices } from './src/services/firebase/createFirebaseServices';
 import { createNativeServices } from './src/services/native/createNativeServices';
 import { registerRootElement } from './src/services/native/registerRootElement';
@@ -14,7 +14,7 @@ function createServices(config) {
   const deviceServices = createNativeServices(config);
   const backendServices = createFirebaseServices({
     firebaseOptions: config.firebase,
-    authPersistence: getReactNativePersistence(deviceServices.secureStorage),
+    authPersistence: createAuthPersistence(deviceServices.secureStorage),
   });
   return { ...deviceServices, ...backendServices };
 }

@@ -1,11 +1,11 @@
 // The entry point of debug builds: the native adapters with the emulators of `npm run dev`.
 import 'react-native-get-random-values';
-import { getReactNativePersistence } from 'firebase/auth';
 import { createElement } from 'react';
 import { Config } from 'react-native-config';
 import { App } from '../App';
 import { appleConfigSchema, googleConfigSchema, mapboxConfigSchema } from '../src/config/appConfig';
 import type { DeviceServices } from '../src/services/deviceServices';
+import { createAuthPersistence } from '../src/services/firebase/authPersistence';
 import { createAppleSignInService } from '../src/services/native/appleSignInService';
 import { createBaseNativeServices } from '../src/services/native/createNativeServices';
 import { createGoogleSignInService } from '../src/services/native/googleSignInService';
@@ -28,7 +28,7 @@ const deviceServices: DeviceServices = {
 const backendServices = createEmulatorServices({
   host: Config.EMULATOR_HOST || LOOPBACK_HOST,
   ports: DEFAULT_EMULATOR_PORTS,
-  authPersistence: getReactNativePersistence(deviceServices.secureStorage),
+  authPersistence: createAuthPersistence(deviceServices.secureStorage),
 });
 
 registerRootElement(createElement(App, { services: { ...deviceServices, ...backendServices } }));
