@@ -4,6 +4,7 @@ import { signOut } from '../store/thunks/authThunks';
 import { flushPendingWrites } from '../store/thunks/syncThunks';
 import { useAppDispatch } from './useAppStore';
 import { useConfirmation } from './useConfirmation';
+import { useSnackbar } from './useSnackbar';
 
 interface SignOutControl {
   isFlushing: boolean;
@@ -11,12 +12,19 @@ interface SignOutControl {
   requestSignOut: () => Promise<void>;
 }
 
-export function useSignOut(): SignOutControl {
+/** Pass `isScreenFocused` on a screen that the parent can leave while the writes are sent. */
+export function useSignOut(isScreenFocused: () => boolean = () => true): SignOutControl {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
+  const showSnackbar = useSnackbar();
   const [isFlushing, setIsFlushing] = useState(false);
 
-  function confirmDiscard(writeCount: number): Promise<boolean> {
+  async function confirmDiscard(writeCount: number): Promise<boolean> {
+    // Another screen may have a sheet open, over which iOS cannot present the dialog.
+    if (!isScreenFocused()) {
+      showSnackbar({ message: "You're still signed in, because some changes haven't synced." });
+      return false;
+    }
     return requestConfirmation({
       title: 'Sign out without syncing?',
       message: `You'll lose ${formatCount(writeCount, 'change')} that we couldn't sync yet.`,

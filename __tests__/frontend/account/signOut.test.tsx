@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   expectServerDocuments,
   findHeading,
@@ -56,6 +56,20 @@ it('keeps an unsent write when the parent stays signed in', async () => {
   await waitForHeadingRemoval('Sign out without syncing?');
   await setDeviceOnline(device, true);
   await expectServerDocuments('children', account.uid, [{ first_name: 'Evelyn' }]);
+});
+
+it('stays signed in without a dialog when the parent leaves Settings during the flush', async () => {
+  const { device } = await renderWithPendingWrite();
+  await act(async () => {
+    device.goOnline();
+    device.setNetworkMode('stall');
+  });
+  await pressControl('Sign out');
+
+  await openTab('Plan');
+
+  expect(await screen.findByText(/You're still signed in/)).toBeOnTheScreen();
+  expect(screen.queryByText('Sign out without syncing?')).not.toBeOnTheScreen();
 });
 
 it('leaves nothing of the user in either storage', async () => {

@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactElement {
   const summer = useAppSelector(selectPlannedSummer);
   const isProfilePending = useAppSelector(selectIsProfilePending);
   const currentYear = useCurrentYear();
-  const { isFlushing, requestSignOut } = useSignOut();
+  const { isFlushing, requestSignOut } = useSignOut(navigation.isFocused);
 
   return (
     <Screen>
