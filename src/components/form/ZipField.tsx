@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { normalizeZipInput } from '@sunweeks/domain/zipForm';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ZipLookup } from '../../hooks/useZipLookup';
 import { colors, statusColors } from '../../theme';
 import { IconText } from '../common/IconText';
@@ -27,6 +28,8 @@ export function ZipField({
   errorMessage,
   ...textFieldProps
 }: ZipFieldProps): ReactElement {
+  const townText = location && `${location.town}, ${location.state}`;
+  useAnnouncement(townText);
   return (
     <TextField
       label={label}
@@ -35,16 +38,14 @@ export function ZipField({
       onChangeText={text => onChangeText(normalizeZipInput(text))}
       errorMessage={LOOKUP_ERROR_MESSAGES[status] ?? errorMessage}
       trailing={
-        <View aria-live="polite" style={styles.status}>
+        <View style={styles.status}>
           {status === 'loading' && (
-            <ActivityIndicator aria-label="Looking up ZIP" color={colors.secondaryText} />
+            <View accessible aria-label="Looking up ZIP">
+              <ActivityIndicator color={colors.secondaryText} />
+            </View>
           )}
-          {location !== null && (
-            <IconText
-              icon="check-circle"
-              text={`${location.town}, ${location.state}`}
-              color={statusColors.success.foreground}
-            />
+          {townText !== null && (
+            <IconText icon="check-circle" text={townText} color={statusColors.success.foreground} />
           )}
           {status === 'failed' && (
             <TextButton label="Retry" accessibilityLabel="Retry ZIP" onPress={resolveLocation} />

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import type { CalendarDate, DateRange } from '@sunweeks/domain/calendarDate';
 import { formatCalendarDate } from '@sunweeks/domain/dateFormatting';
 import { formatSummer, setSummerEnd, setSummerStart } from '@sunweeks/domain/summerForm';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentYear } from '../../hooks/useCurrentYear';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -32,6 +33,8 @@ export function SummerRangePicker({
   const currentYear = useCurrentYear();
   const [activeBoundary, setActiveBoundary] = useState<Boundary>('start_date');
   const [calendarKey, setCalendarKey] = useState(0);
+  const instruction = `Tap the ${activeBoundary === 'start_date' ? 'first' : 'last'} week of your summer.`;
+  useAnnouncement(instruction);
 
   /** Also remounts the calendar, which opens it on the month of `boundary`. */
   function showBoundary(boundary: Boundary): void {
@@ -73,9 +76,7 @@ export function SummerRangePicker({
           );
         })}
       </View>
-      <AppText aria-live="polite" color={colors.secondaryText}>
-        Tap the {activeBoundary === 'start_date' ? 'first' : 'last'} week of your summer.
-      </AppText>
+      <AppText color={colors.secondaryText}>{instruction}</AppText>
       <SummerCalendar
         key={calendarKey}
         summer={summer}
