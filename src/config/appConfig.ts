@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The variables of `.env`, as react-native-config exposes them. */
-export type ConfigVariables = Record<string, string | undefined>;
+type ConfigVariables = Record<string, string | undefined>;
 
 const requiredVariableSchema = z.string().trim().min(1);
 
@@ -64,7 +64,7 @@ const appConfigSchema = z.object({
 
 export type AppConfig = z.output<typeof appConfigSchema>;
 
-export type AppConfigResult =
+type AppConfigResult =
   { isValid: true; config: AppConfig } | { isValid: false; variableNames: string[] };
 
 /** Returns the configuration of a release build, or the names of its missing and invalid variables. */

@@ -5,14 +5,14 @@ import { useAppDispatch, useAppSelector } from './useAppStore';
 
 const BATCH_SIZE = 10;
 
-/** The camps on each side of a batch that load with it, so that a swipe finds its card ready. */
+/** The number of camps that are prefetched on each side of a batch. */
 const BATCH_OVERLAP = 2;
 
 /** Loads the camps around `activeIndex`, so that a venue costs reads only for the cards reached. */
 export function usePinCampLoader(
   campIds: string[],
   activeIndex: number,
-): { hasFailed: boolean; retry: () => void } {
+): { hasFailed: boolean; retryLoad: () => void } {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const [hasFailed, setHasFailed] = useState(false);
@@ -32,5 +32,5 @@ export function usePinCampLoader(
     };
   }, [batchStart, campIds, dispatch, isOnline, retryCount]);
 
-  return { hasFailed, retry: () => setRetryCount(retryCount + 1) };
+  return { hasFailed, retryLoad: () => setRetryCount(retryCount + 1) };
 }

@@ -6,7 +6,7 @@ export interface SnackbarOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export type ShowSnackbar = (options: SnackbarOptions) => void;
+type ShowSnackbar = (options: SnackbarOptions) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 

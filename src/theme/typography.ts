@@ -15,3 +15,6 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+
+/** For titles, which are already large, and for text in a container that cannot grow. */
+export const REDUCED_MAX_FONT_SCALE = 1.5;

@@ -23,14 +23,22 @@ async function confirmDeletion() {
   await waitForHeadingRemoval('Delete your account?');
 }
 
-it('deletes the documents and the Auth user, and returns to Welcome', async () => {
-  const children = [{ first_name: 'Ava', birth_year: 2016 }];
-  const { account } = await renderAndPressSetting('Delete account', { children });
+it('reports the deletion on Welcome', async () => {
+  await renderAndPressSetting('Delete account');
 
   await confirmDeletion();
 
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   expect(await findHeading('Sunweeks')).toBeOnTheScreen();
+});
+
+it('deletes the documents and the Auth user', async () => {
+  const children = [{ first_name: 'Ava', birth_year: 2016 }];
+  const { account } = await renderAndPressSetting('Delete account', { children });
+
+  await confirmDeletion();
+
+  await findHeading('Sunweeks');
   await expectServerDocuments('children', account.uid, []);
   await expect(getAuth(getAdminApp()).getUser(account.uid)).rejects.toMatchObject({
     code: 'auth/user-not-found',

@@ -2,11 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 import type { ConfirmationOptions } from '../../hooks/useConfirmation';
-import { colors, radii, spacing, typography } from '../../theme';
+import { colors, radii, REDUCED_MAX_FONT_SCALE, spacing, typography } from '../../theme';
 import { Button } from './Button';
-
-/** The dialog does not scroll, so larger text would push its buttons off the screen. */
-const MAX_DIALOG_FONT_SCALE = 1.5;
 
 interface ConfirmationDialogProps extends ConfirmationOptions {
   /** Called after the closing animation. */
@@ -53,12 +50,12 @@ export function ConfirmationDialog({
     >
       <Dialog.Title
         role="heading"
-        maxFontSizeMultiplier={MAX_DIALOG_FONT_SCALE}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         style={styles.title}
       >
         {title}
       </Dialog.Title>
-      <Dialog.Description maxFontSizeMultiplier={MAX_DIALOG_FONT_SCALE} style={styles.message}>
+      <Dialog.Description maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE} style={styles.message}>
         {message}
       </Dialog.Description>
       {/* Dialog.Button has no accessibility role and a touch target under 44 points on Android. */}

@@ -1,17 +1,10 @@
-import {
-  useCallback,
-  useLayoutEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 import {
   ConfirmationContext,
   type ConfirmationOptions,
   type RequestConfirmation,
 } from '../../hooks/useConfirmation';
-import { selectUser } from '../../store/selectors/authSelectors';
+import { useUserChangeListener } from '../../hooks/useUserChangeListener';
 import { ConfirmationDialog } from './ConfirmationDialog';
 
 interface ConfirmationRequest {
@@ -25,8 +18,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 
   // A dialog must not outlive the account that it is about.
-  const userId = useAppSelector(selectUser)?.uid;
-  useLayoutEffect(() => setRequest(null), [userId]);
+  useUserChangeListener(() => setRequest(null));
 
   const requestConfirmation = useCallback<RequestConfirmation>(
     options =>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../theme';
+import { MIN_TOUCH_TARGET_SIZE, REDUCED_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from './AppText';
 
 interface ScreenHeaderProps {
@@ -24,7 +24,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant={leading === undefined ? 'title' : 'heading'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         >
           {title}
         </AppText>

@@ -2,15 +2,13 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SnackbarContext, type SnackbarOptions } from '../../hooks/useSnackbar';
-import { useAppStore } from '../../hooks/useAppStore';
-import { selectUser } from '../../store/selectors/authSelectors';
-import { observeStore } from '../../store/sync/observeStore';
+import { useUserChangeListener } from '../../hooks/useUserChangeListener';
 import { spacing } from '../../theme';
 import { Snackbar } from './Snackbar';
 
 const DISPLAY_DURATION_MS = 5000;
 
-/** Clears both the tab bar and an `ActionBar`. */
+/** Exceeds the height of both the tab bar and an `ActionBar`. */
 const BOTTOM_OFFSET = 76;
 
 interface SnackbarProviderProps extends PropsWithChildren {
@@ -22,18 +20,8 @@ export function SnackbarProvider({ fallback, children }: SnackbarProviderProps):
   const [options, setOptions] = useState<SnackbarOptions | null>(null);
   const insets = useSafeAreaInsets();
 
-  // A message must not outlive the account that it is about. Clearing it at the next render instead
-  // would also clear a message shown just after the sign-out.
-  const store = useAppStore();
-  useEffect(
-    () =>
-      observeStore(
-        store,
-        state => selectUser(state)?.uid,
-        () => setOptions(null),
-      ),
-    [store],
-  );
+  // A message must not outlive the account that it is about.
+  useUserChangeListener(() => setOptions(null));
 
   useEffect(() => {
     if (options === null) {
@@ -51,7 +39,7 @@ export function SnackbarProvider({ fallback, children }: SnackbarProviderProps):
   return (
     <SnackbarContext value={setOptions}>
       {children}
-      <View style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
         {options === null ? (
           fallback
         ) : (
@@ -66,7 +54,7 @@ export function SnackbarProvider({ fallback, children }: SnackbarProviderProps):
 }
 
 const styles = StyleSheet.create({
-  position: {
+  container: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,

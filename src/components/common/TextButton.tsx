@@ -9,7 +9,6 @@ interface TextButtonProps extends ButtonAction {
   /** The accessible name, where `label` alone is ambiguous. */
   accessibilityLabel?: string;
   color?: string;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,16 +17,10 @@ export function TextButton({
   accessibilityLabel = label,
   onPress,
   color = colors.primary,
-  isDisabled = false,
   style,
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable
-      label={accessibilityLabel}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.button, style]}
-    >
+    <Touchable label={accessibilityLabel} onPress={() => onPress()} style={[styles.button, style]}>
       <AppText variant="control" color={color} style={styles.label}>
         {label}
       </AppText>

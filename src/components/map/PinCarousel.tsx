@@ -20,7 +20,7 @@ interface PinCarouselProps {
 /** The card of a pin, or the cards of a venue side by side. */
 export function PinCarousel({ campIds, query, onClose }: PinCarouselProps): ReactElement {
   const [activeIndex, setActiveIndex] = useState(0);
-  const { hasFailed, retry } = usePinCampLoader(campIds, activeIndex);
+  const { hasFailed, retryLoad } = usePinCampLoader(campIds, activeIndex);
   const isVenue = campIds.length > 1;
   // A venue's cards are narrower, so that the edge of the next one shows.
   const itemWidth = useWindowDimensions().width - 2 * LIST_PADDING - (isVenue ? spacing.lg : 0);
@@ -47,7 +47,7 @@ export function PinCarousel({ campIds, query, onClose }: PinCarouselProps): Reac
         keyExtractor={campId => campId}
         renderItem={({ item: campId }) => (
           <View style={[styles.item, { width: itemWidth }]}>
-            <PinCard campId={campId} query={query} hasLoadFailed={hasFailed} onRetry={retry} />
+            <PinCard campId={campId} query={query} hasLoadFailed={hasFailed} onRetry={retryLoad} />
           </View>
         )}
         getItemLayout={(_campIds, index) => ({

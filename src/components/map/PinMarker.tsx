@@ -45,7 +45,7 @@ export function PinMarker({
       {group.type === 'camp' ? (
         <ActivityPin activity={group.activity} isSelected={isSelected} />
       ) : (
-        <View style={[styles.bubble, isSelected && styles.selectedBubble]}>
+        <View style={[styles.badge, isSelected && styles.selectedBadge]}>
           {group.type === 'venue' && <Icon name="map-marker" size={15} color={color} />}
           <AppText variant="cardTitle" color={color} allowFontScaling={false}>
             {formatInteger(group.campCount)}
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  bubble: {
+  badge: {
     minWidth: 40,
     height: 40,
     flexDirection: 'row',
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  selectedBubble: { backgroundColor: colors.primary },
+  selectedBadge: { backgroundColor: colors.primary },
 });

@@ -21,7 +21,7 @@ import { FuzzyMatchNotice } from '../search/FuzzyMatchNotice';
 import { ScrollableState } from '../search/ScrollableState';
 import { ClusteredMap } from './ClusteredMap';
 
-/** Loads the pins of `results`, and shows them or says why it cannot. */
+/** Loads the pins of `results`, and renders the map or its unavailable state. */
 export function ResultsMap({ results }: { results: SearchResults }): ReactElement {
   const dispatch = useAppDispatch();
   const [isUnavailable, setIsUnavailable] = useState(false);
@@ -39,7 +39,7 @@ export function ResultsMap({ results }: { results: SearchResults }): ReactElemen
     }
   }, [canLoadPins, dispatch, pins]);
 
-  // A change of connection gives tiles that failed another attempt.
+  // A change of `isOnline` remounts an unavailable map, which retries its tiles.
   useEffect(() => () => setIsUnavailable(false), [isOnline]);
 
   function showList(): void {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CalendarProps } from 'react-native-calendars';
 import { getIsoWeekday, MONDAY, SUNDAY } from '@sunweeks/domain/calendarDate';
 import { formatCalendarDate } from '@sunweeks/domain/dateFormatting';
-import { colors, MIN_TOUCH_TARGET_SIZE, radii } from '../../theme';
+import { colors, MIN_TOUCH_TARGET_SIZE, radii, REDUCED_MAX_FONT_SCALE } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
@@ -41,7 +41,7 @@ export function CalendarDay({
         <AppText
           variant={isInMonth || isBoundary ? 'cardTitle' : 'body'}
           color={isBoundary ? colors.inverseText : textColor}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         >
           {date.day}
         </AppText>

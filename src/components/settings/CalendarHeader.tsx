@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentYear } from '../../hooks/useCurrentYear';
-import { colors, spacing } from '../../theme';
+import { colors, REDUCED_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
@@ -43,7 +43,7 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactE
             key={name}
             variant="tag"
             color={colors.secondaryText}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
             style={styles.text}
           >
             {name}

@@ -9,7 +9,7 @@ import { Notice } from '../../components/common/Notice';
 import { TextButton } from '../../components/common/TextButton';
 import { useProviderSignIn, type SignInProvider } from '../../hooks/useProviderSignIn';
 import type { ScreenProps } from '../../navigation/routes';
-import { colors, spacing } from '../../theme';
+import { colors, REDUCED_MAX_FONT_SCALE, spacing } from '../../theme';
 
 const PROVIDERS: SignInProvider[] = ['apple', 'google'];
 
@@ -17,7 +17,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { activeProvider, errorCode, startSignIn } = useProviderSignIn();
   return (
     <WelcomeLayout>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        style={styles.title}
+      >
         Sunweeks
       </AppText>
       <AppText color={colors.secondaryText} style={styles.tagline}>

@@ -18,7 +18,7 @@ import { useSignOut } from '../../hooks/useSignOut';
 import { useTextFieldProps } from '../../hooks/useTextFieldProps';
 import { useZipLookup } from '../../hooks/useZipLookup';
 import { completeOnboarding } from '../../store/thunks/profileThunks';
-import { colors } from '../../theme';
+import { colors, REDUCED_MAX_FONT_SCALE } from '../../theme';
 
 export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -52,7 +52,7 @@ export function OnboardingScreen(): ReactElement {
       }
     >
       <FormBanner artwork="sports" timeOfDay="morning" />
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
         Let's set up your summer
       </AppText>
       <ZipField lookup={zipLookup} {...zipProps} />
