@@ -1,19 +1,25 @@
+import { Profiler } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { assertTextIsWrapped } from './assertTextIsWrapped';
 import { createTestAccount, type TestAccountOptions } from './testAccount';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 
 // SafeAreaProvider starts from its parent's insets, and renders nothing until it has some.
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
-/** Renders the whole app on `device`. */
+/** Renders the whole app on `device`, and checks every later commit for text outside `Text`. */
 export function renderApp(device: TestDevice) {
-  return render(
+  let app = null;
+  app = render(
     <SafeAreaInsetsContext value={INSETS}>
-      <App services={device.services} />
+      <Profiler id="app" onRender={() => assertTextIsWrapped(app?.toJSON())}>
+        <App services={device.services} />
+      </Profiler>
     </SafeAreaInsetsContext>,
   );
+  return app;
 }
 
 /** Creates an onboarded account and a device, and waits for the tabs. */
