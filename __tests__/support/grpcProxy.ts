@@ -4,6 +4,7 @@ import {
   constants,
   createServer,
   type IncomingHttpHeaders,
+  type ServerHttp2Session,
   type ServerHttp2Stream,
 } from 'node:http2';
 import type { AddressInfo } from 'node:net';
@@ -19,6 +20,7 @@ function cancelStream(stream: ServerHttp2Stream) {
 /** Starts a proxy in front of the Firestore emulator, which cuts calls on the device's side only. */
 export async function startGrpcProxy(targetPort: number): Promise<NetworkProxy> {
   const openStreams = new Map<ServerHttp2Stream, IncomingHttpHeaders>();
+  const deviceSessions: ServerHttp2Session[] = [];
   let targetSession: ReturnType<typeof connect> | undefined;
   let mode: ProxyMode = 'forward';
 
@@ -60,8 +62,7 @@ export async function startGrpcProxy(targetPort: number): Promise<NetworkProxy> 
       closeStreams();
     }
   });
-  // The gRPC client keeps an idle connection for some seconds, which must not keep Jest running.
-  server.on('session', session => session.unref());
+  server.on('session', session => deviceSessions.push(session));
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
   return {
@@ -78,6 +79,8 @@ export async function startGrpcProxy(targetPort: number): Promise<NetworkProxy> 
       mode = 'reset';
       server.close();
       closeStreams();
+      // `server.close` leaves them open, which would keep Jest running.
+      deviceSessions.forEach(session => session.destroy());
       targetSession?.unref();
       targetSession?.close();
     },

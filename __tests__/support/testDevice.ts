@@ -35,6 +35,8 @@ const openDevices = new Set<TestDevice>();
 applyFirebaseNodeWorkarounds();
 
 afterEach(async () => {
+  // The gRPC client needs real timers to release its connection.
+  jest.useRealTimers();
   await Promise.all([...openDevices].map(device => device.dispose()));
 });
 

@@ -2,25 +2,16 @@ import { getErrorCode } from '../../../src/services/serviceError';
 import { selectAppPhase } from '../../../src/store/selectors/authSelectors';
 import { resolveZip } from '../../../src/store/thunks/profileThunks';
 import { FARGO, startOneDevice } from '../../support/syncScenario';
-import { callFunction, createSignedInUser } from '../../support/callableClient';
 
 const SEARCH_REQUEST = { lat: FARGO.lat, lng: FARGO.lng, distance_miles: 5, page: 1 } as const;
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 function respondOnce(status: number, body: object = {}) {
   jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(Response.json(body, { status }));
 }
 
 describe('resolveZip', () => {
-  // On a busy machine, the emulator's cold start can exceed the client's deadline.
-  beforeAll(async () => {
-    await callFunction('resolveZip', { zip: '58102' }, await createSignedInUser());
-  });
-
   it('returns the town of a ZIP', async () => {
     const { device } = await startOneDevice();
 

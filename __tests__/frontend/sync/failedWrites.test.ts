@@ -23,7 +23,6 @@ const refusedCamp = buildCamp({ name: 'Refused' });
 const nextCamp = buildCamp({ name: 'Next' });
 
 silenceConsole('warn');
-afterEach(() => jest.useRealTimers());
 
 describe('a refused write with another behind it', () => {
   /** The security rules refuse the first save, because its document belongs to someone else. */
