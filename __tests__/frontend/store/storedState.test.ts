@@ -14,6 +14,7 @@ import {
   selectSyncNotice,
 } from '../../../src/store/selectors/syncSelectors';
 import type { RootState } from '../../../src/store/storeTypes';
+import { signOut } from '../../../src/store/thunks/authThunks';
 import { saveCamp, unsaveCamp } from '../../../src/store/thunks/planThunks';
 import { buildCamp } from '../../support/campBuilders';
 import { silenceConsole } from '../../support/syncScenario';
@@ -136,6 +137,14 @@ describe('a failed read of the queue', () => {
     await device.restart();
 
     expect(device.store.getState().queue.writes).toHaveLength(11);
+  });
+
+  it('does not keep the stored queue after a sign-out', async () => {
+    const device = await startWithFailedReads(Infinity);
+
+    await device.dispatch(signOut());
+
+    expect(device.services.keyValueStorage.entries.has('sunweeks:queue')).toBe(false);
   });
 });
 

@@ -8,6 +8,7 @@ import { selectDocuments } from '../../../src/store/selectors/documentSelectors'
 import { selectPendingWriteCount } from '../../../src/store/selectors/syncSelectors';
 import { observeStore } from '../../../src/store/sync/observeStore';
 import { deleteAccount, signInWithApple, signOut } from '../../../src/store/thunks/authThunks';
+import { submitFeedback } from '../../../src/store/thunks/feedbackThunks';
 import { saveCamp } from '../../../src/store/thunks/planThunks';
 import { flushPendingWrites } from '../../../src/store/thunks/syncThunks';
 import { getAdminApp, getAdminFirestore } from '../../support/adminClient';
@@ -108,6 +109,22 @@ describe('after a sign-out', () => {
 
     expect(device.select(selectDocuments)).toEqual(NO_DOCUMENTS);
     expect(sendWrite).not.toHaveBeenCalled();
+  });
+
+  it('never sends a discarded write that was in flight', async () => {
+    const { account, device } = await startOneDevice();
+    const sendWrite = jest.spyOn(device.services.userData, 'sendWrite');
+    device.setNetworkMode('stall');
+    device.dispatch(submitFeedback({ kind: 'idea', message: 'Discarded' }));
+    await waitFor(() => expect(sendWrite).toHaveBeenCalled());
+    await device.dispatch(signOut());
+
+    await signInOnline(device, account);
+    device.dispatch(submitFeedback({ kind: 'idea', message: 'Sent' }));
+    await device.waitUntilSynced();
+
+    const feedback = await readServerCollection('feedback', account.uid);
+    expect(listFieldValues(feedback, 'message')).toEqual(['Sent']);
   });
 
   it("leaves none of the user's documents in Firestore's memory", async () => {
@@ -219,6 +236,22 @@ describe('account deletion', () => {
 
     expect(await readServerDocuments(uid)).toEqual(NO_DOCUMENTS);
     await expect(adminAuth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  });
+
+  it('does not sign out a user who signed in before it finished', async () => {
+    const { device } = await startOneDevice();
+    let finishDeletion;
+    jest
+      .spyOn(device.services.auth, 'deleteAccount')
+      .mockReturnValue(new Promise(resolve => (finishDeletion = resolve)));
+    const deletion = device.dispatch(deleteAccount());
+    await device.dispatch(signOut());
+    await signInOnline(device, await createTestUser());
+
+    finishDeletion();
+    await deletion;
+
+    expect(device.select(selectAppPhase)).toBe('onboarding');
   });
 
   it('fails offline and keeps the pending writes', async () => {

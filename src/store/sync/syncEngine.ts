@@ -1,12 +1,13 @@
 import type { AuthUser } from '../../services/backendServices';
 import type { Unsubscribe } from '../../services/deviceServices';
+import { STORAGE_KEY_PREFIX } from '../persistence/persistSlice';
 import { selectUser } from '../selectors/authSelectors';
 import { selectSavedCampIds } from '../selectors/campSelectors';
 import { selectIsOnline } from '../selectors/deviceSelectors';
 import { selectPendingWriteCount, selectSyncFailure } from '../selectors/syncSelectors';
 import { savedCampIdsChanged } from '../slices/campsSlice';
 import { connectivityChanged } from '../slices/deviceSlice';
-import { queueCleared } from '../slices/queueSlice';
+import { queueCleared, queueStoredFormat } from '../slices/queueSlice';
 import { sessionEnded, sessionStarted } from '../slices/sessionActions';
 import { retryStarted } from '../slices/syncStatusSlice';
 import type { RootState, SyncEngine } from '../storeTypes';
@@ -49,7 +50,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     }
     isSigningOut = false;
     stopSession();
-    if (user === null || user.uid !== selectUser(store.getState())?.uid) {
+    if (user === null || user.uid !== getUserId()) {
       endSession();
     }
     if (user !== null) {
@@ -86,7 +87,24 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     const authSignOut = services.auth.signOut().finally(() => {
       isSigningOut = false;
     });
-    await Promise.all([authSignOut, persistor.flush(), services.secureStorage.clear()]);
+    await Promise.all([
+      authSignOut,
+      // The persistor does not replace a stored queue that it could not read.
+      services.keyValueStorage.removeItem(STORAGE_KEY_PREFIX + queueStoredFormat.key),
+      persistor.flush(),
+      services.secureStorage.clear(),
+    ]);
+  }
+
+  function getUserId(): string | undefined {
+    return selectUser(store.getState())?.uid;
+  }
+
+  /** A deletion can take a minute, in which another user may have signed in. */
+  async function signOutDeletedUser(deletedUserId: string | undefined): Promise<void> {
+    if (getUserId() === undefined || getUserId() === deletedUserId) {
+      await signOut();
+    }
   }
 
   async function deleteAccountOnServer(appleAuthorizationCode: string | null): Promise<void> {
@@ -101,9 +119,13 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   /** The deletion that wrote the marker may have failed partway, so this device repeats it. */
   function finishAccountDeletion(): void {
     if (!isDeletingAccount) {
+      const userId = getUserId();
       stopSession();
       store.dispatch(queueCleared());
-      logFailure('deleteAccount', deleteAccountOnServer(null).finally(signOut));
+      logFailure(
+        'deleteAccount',
+        deleteAccountOnServer(null).finally(() => signOutDeletedUser(userId)),
+      );
     }
   }
 
@@ -135,8 +157,9 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     },
     signOut,
     async deleteAccount(appleAuthorizationCode) {
+      const userId = getUserId();
       await deleteAccountOnServer(appleAuthorizationCode);
-      await signOut();
+      await signOutDeletedUser(userId);
     },
   };
 }
