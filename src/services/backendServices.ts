@@ -46,6 +46,8 @@ export interface CatalogService {
 export interface CollectionSnapshot {
   collection: UserCollection;
   documentsById: Record<string, UserDocument>;
+  /** The ids that changed since the previous snapshot. Absent for the first after connecting. */
+  changedIds?: string[];
 }
 
 export interface UserDataListener {

@@ -51,6 +51,18 @@ it('opens onboarding once for a new account', async () => {
   expect(phases).toEqual(['starting', 'signed_out', 'loading_profile', 'onboarding', 'ready']);
 });
 
+it('does not open onboarding for a late snapshot that lacks the profile', async () => {
+  const { device } = await startRecordingPhases();
+  const subscribe = jest.spyOn(device.services.userData, 'subscribe');
+  await device.signIn(await createTestAccount());
+  await device.waitUntilSynced();
+  const [, listener] = subscribe.mock.lastCall;
+
+  await listener.onSnapshot({ collection: 'users', documentsById: {} });
+
+  expect(device.select(selectAppPhase)).toBe('ready');
+});
+
 it('does not open onboarding from the cache', async () => {
   const device = await startSignedInDevice(await createTestUser());
 

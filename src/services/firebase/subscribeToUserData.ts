@@ -41,11 +41,13 @@ function subscribeToCollection(
 ): Unsubscribe {
   // Kept between snapshots, so that only changed documents are parsed.
   const documentsById: Record<string, UserDocument> = {};
+  let wasFromCache = true;
   return onSnapshot(
     buildOwnerQuery(firestore, collection, userId),
     LISTEN_OPTIONS,
     snapshot => {
-      for (const change of snapshot.docChanges()) {
+      const changes = snapshot.docChanges();
+      for (const change of changes) {
         const document = change.type !== 'removed' && parseUserDocument(collection, change.doc);
         if (document) {
           documentsById[change.doc.id] = document;
@@ -54,8 +56,10 @@ function subscribeToCollection(
         }
       }
       if (!snapshot.metadata.fromCache) {
-        listener.onSnapshot({ collection, documentsById: { ...documentsById } });
+        const changedIds = wasFromCache ? undefined : changes.map(change => change.doc.id);
+        listener.onSnapshot({ collection, documentsById: { ...documentsById }, changedIds });
       }
+      wasFromCache = snapshot.metadata.fromCache;
     },
     error => listener.onError(toServiceError(error)),
   );

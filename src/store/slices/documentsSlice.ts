@@ -51,6 +51,21 @@ const initialState: DocumentsState = {
 
 type DocumentsById = CollectionSnapshot['documentsById'];
 
+/** Takes only the changed documents, because the others can predate an acknowledged write. */
+function applySnapshot(
+  previous: DocumentsById,
+  { documentsById, changedIds }: CollectionSnapshot,
+): DocumentsById {
+  if (changedIds === undefined) {
+    return documentsById;
+  }
+  const changedIdSet = new Set(changedIds);
+  return Object.fromEntries([
+    ...Object.entries(previous).filter(([id]) => !changedIdSet.has(id)),
+    ...Object.entries(documentsById).filter(([id]) => changedIdSet.has(id)),
+  ]);
+}
+
 /** Keeps the identity of whatever is equal, so that it is neither rendered nor stored again. */
 function reuseEqualDocuments(previous: DocumentsById, received: DocumentsById): DocumentsById {
   const merged: DocumentsById = {};
@@ -67,9 +82,11 @@ export const documentsSlice = createSlice({
   initialState,
   reducers: {
     snapshotReceived(state, { payload }: PayloadAction<CollectionSnapshot>) {
-      const { collection, documentsById } = payload;
+      const { collection } = payload;
       const confirmed: Record<UserCollection, DocumentsById> = state.confirmed;
-      confirmed[collection] = reuseEqualDocuments(original(confirmed)[collection], documentsById);
+      const previous = original(confirmed)[collection];
+      const documentsById = applySnapshot(previous, payload);
+      confirmed[collection] = reuseEqualDocuments(previous, documentsById);
       if (!state.loadedCollections.includes(collection)) {
         state.loadedCollections.push(collection);
       }

@@ -51,8 +51,11 @@ export function startDocumentListeners(
   async function storeProfileSnapshot(snapshot: CollectionSnapshot): Promise<void> {
     latestProfileSnapshot = snapshot;
     try {
-      const isDeleted = !(userId in snapshot.documentsById) && (await checkAccountDeletion());
-      if (!isDeleted && snapshot === latestProfileSnapshot) {
+      const isMissing = !(userId in snapshot.documentsById);
+      const isDeleted = isMissing && (await checkAccountDeletion());
+      // Only account deletion removes a profile, so any other snapshot that would is out of date.
+      const isStale = isMissing && syncedCollections.has('users');
+      if (!isDeleted && !isStale && snapshot === latestProfileSnapshot) {
         storeSnapshot(snapshot);
       }
     } catch (error) {
