@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
+const PATCH_ANGLES = [0, 72, 144, 216, 288];
+
 export function SportsArtwork(): ReactElement {
   return (
     <>
@@ -11,26 +13,12 @@ export function SportsArtwork(): ReactElement {
         <Circle r="45" fill="#fff" />
         <Path d="M32-32A45 45 0 1 1-32 32 52 52 0 0 0 32-32Z" fill="#DDE3F5" />
         <Path d="M0-17 16-5 10 14H-10L-16-5Z" fill="#2B2D52" />
-        <G transform="rotate(0)">
-          <Path d="M0-17V-32" stroke="#2B2D52" strokeWidth="2.5" />
-          <Path d="M0-31 14-42.7A45 45 0 0 0-14-42.7Z" fill="#2B2D52" />
-        </G>
-        <G transform="rotate(72)">
-          <Path d="M0-17V-32" stroke="#2B2D52" strokeWidth="2.5" />
-          <Path d="M0-31 14-42.7A45 45 0 0 0-14-42.7Z" fill="#2B2D52" />
-        </G>
-        <G transform="rotate(144)">
-          <Path d="M0-17V-32" stroke="#2B2D52" strokeWidth="2.5" />
-          <Path d="M0-31 14-42.7A45 45 0 0 0-14-42.7Z" fill="#2B2D52" />
-        </G>
-        <G transform="rotate(216)">
-          <Path d="M0-17V-32" stroke="#2B2D52" strokeWidth="2.5" />
-          <Path d="M0-31 14-42.7A45 45 0 0 0-14-42.7Z" fill="#2B2D52" />
-        </G>
-        <G transform="rotate(288)">
-          <Path d="M0-17V-32" stroke="#2B2D52" strokeWidth="2.5" />
-          <Path d="M0-31 14-42.7A45 45 0 0 0-14-42.7Z" fill="#2B2D52" />
-        </G>
+        {PATCH_ANGLES.map(angle => (
+          <G key={angle} transform={`rotate(${angle})`}>
+            <Path d="M0-17V-32" stroke="#2B2D52" strokeWidth="2.5" />
+            <Path d="M0-31 14-42.7A45 45 0 0 0-14-42.7Z" fill="#2B2D52" />
+          </G>
+        ))}
       </G>
     </>
   );
