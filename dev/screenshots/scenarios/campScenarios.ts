@@ -3,6 +3,7 @@ import type { PreviewPage } from '../../browser/PreviewPage';
 import type { AccountSeed } from '../../seed/seedAccount';
 import type { Scenario } from '../scenario';
 import { MAXIMAL_CAMP, MINIMAL_CAMP, TEN_CHILDREN, WORST_CONTENT_LOCATION } from '../worstContent';
+import { campLoadingScenarios } from './campLoadingScenarios';
 
 const INACTIVE_CAMP: Camp = {
   ...MAXIMAL_CAMP,
@@ -34,6 +35,7 @@ async function swipeLeft(preview: PreviewPage, controlName: RegExp): Promise<voi
 }
 
 export const campScenarios: Scenario[] = [
+  ...campLoadingScenarios,
   {
     name: 'saved',
     async run({ preview, openAccount, captureScreen }) {
@@ -126,6 +128,11 @@ export const campScenarios: Scenario[] = [
       await captureScreen('saved');
       await preview.pressControl(/^Lakeside Strings/);
       await captureScreen('inactive');
+      await preview.pressControl('Back');
+      await preview.openTab('Plan');
+      await preview.pressControl(new RegExp(`^Ava, .*${DELETED_CAMP.name}`));
+      await preview.getControl('Find another camp').waitFor();
+      await captureScreen('deleted');
     },
   },
   {
