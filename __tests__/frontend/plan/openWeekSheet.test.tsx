@@ -4,6 +4,7 @@ import { deleteChild } from '../../../src/store/thunks/childThunks';
 import { saveCamp } from '../../../src/store/thunks/planThunks';
 import { expectServerDocuments, waitForHeadingRemoval } from '../../support/accountActions';
 import { pressControl, setDeviceOnline } from '../../support/renderApp';
+import { FARGO } from '../../support/syncScenario';
 import { startSignedInDevice } from '../../support/testDevice';
 import { buildPlanCamp, renderPlan } from './renderPlan';
 
@@ -20,13 +21,27 @@ describe('the open week sheet', () => {
     const { account, device } = await openSheet();
     await setDeviceOnline(device, false);
 
-    await pressControl('Assign Code Cabin, Jul 6 – 10, 9 am – 3 pm, $325');
+    await pressControl(/^Assign Code Cabin/);
 
     expect(
       await screen.findByLabelText('Ava, week of Jul 6: Code Cabin, 9 am – 3 pm, Pending'),
     ).toBeOnTheScreen();
     await setDeviceOnline(device, true);
     await expectServerDocuments('assignments', account.uid, [{ camp_name: 'Code Cabin' }]);
+  });
+
+  it('distinguishes camps with the same name by their distance', async () => {
+    const { rows } = await openSheet({
+      location: { ...FARGO, lat: FARGO.lat + 1 },
+      savedCamps: [0, 0.1].map(offset =>
+        buildPlanCamp('Code Cabin', {}, { lat: FARGO.lat + offset }),
+      ),
+    });
+
+    expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+      'Assign Code Cabin, Jul 6 – 10, 9 am – 3 pm, 62 mi, $325',
+      'Assign Code Cabin, Jul 6 – 10, 9 am – 3 pm, 69 mi, $325',
+    ]);
   });
 
   it('ignores a press on another camp while it closes', async () => {

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { formatAgeRange } from '@sunweeks/domain/ages';
 import type { DateRange } from '@sunweeks/domain/calendarDate';
 import { formatDateRange } from '@sunweeks/domain/dateFormatting';
+import { formatDistance, getDistanceMiles } from '@sunweeks/domain/distance';
 import { formatHoursText } from '@sunweeks/domain/hours';
 import { formatPartialWeek } from '@sunweeks/domain/planFormatting';
 import type { SessionSuggestion } from '@sunweeks/domain/planSuggestions';
 import { summarizePrices } from '@sunweeks/domain/prices';
 import { joinLabelParts, joinMetadata } from '@sunweeks/domain/textFormatting';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectProfile } from '../../store/selectors/documentSelectors';
 import { colors, radii, spacing, statusColors } from '../../theme';
 import { CampCover } from '../camp/CampCover';
 import { FORMAT_PRESENTATIONS } from '../camp/campPresentation';
@@ -46,11 +49,13 @@ function listWarningTags(
 /** A session that one press assigns. */
 export function SuggestionRow({ suggestion, week, onPress }: SuggestionRowProps): ReactElement {
   const { camp, session } = suggestion;
+  const profile = useAppSelector(selectProfile);
   const detailTexts = [
     formatDateRange(session),
     camp.format === 'overnight'
       ? FORMAT_PRESENTATIONS.overnight.label
       : formatHoursText(session.hours_text),
+    profile && formatDistance(getDistanceMiles(profile, camp), camp.is_location_approximate),
   ];
   const priceText = summarizePrices([session]) ?? session.price_text?.trim() ?? '';
   const tags = listWarningTags(suggestion, week);
