@@ -2,7 +2,13 @@ import { StatusBar } from 'react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildSession } from '../../support/campBuilders';
 import { openTab, pressControl, restartApp, setDeviceOnline } from '../../support/renderApp';
-import { AVA, buildSavedCamp, LEO, renderCampDetail } from '../../support/renderSavedCamps';
+import {
+  AVA,
+  buildSavedCamp,
+  LEO,
+  renderCampDetail,
+  renderSavedCamps,
+} from '../../support/renderSavedCamps';
 
 const JUNE_SESSION = buildSession({
   start_date: '2026-06-08',
@@ -61,6 +67,21 @@ it('registers for the assigned session instead of the next one', async () => {
   const { device } = await renderCampDetail(camp, {
     assignments: [{ childIndex: 0, camp, session: JULY_SESSION }],
   });
+  await screen.findByText('In your plan');
+
+  await pressControl('Register');
+
+  expect(device.services.browser.openedUrls).toEqual(['https://example.com/july']);
+});
+
+it("registers for the filtered child's session instead of a sibling's", async () => {
+  const camp = buildTwoSessionCamp();
+  const { device } = await renderSavedCamps({
+    children: [AVA, LEO],
+    assignments: camp.sessions.map((session, childIndex) => ({ childIndex, camp, session })),
+  });
+  await pressControl('Leo', 'radio');
+  await pressControl(/^Rocket Lab,/);
 
   await pressControl('Register');
 

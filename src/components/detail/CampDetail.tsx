@@ -27,7 +27,10 @@ export function CampDetail({
   weekStart,
 }: CampDetailProps): ReactElement {
   const navigation = useNavigation();
-  const [session, selectSession] = useSelectedSession(camp, initialSessionId, weekStart);
+  const [session, selectSession] = useSelectedSession(camp, initialSessionId, {
+    childId,
+    weekStart,
+  });
   const [isAssigning, setIsAssigning] = useState(false);
 
   function reportProblem(): void {

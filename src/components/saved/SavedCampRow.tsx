@@ -21,12 +21,15 @@ interface SavedCampRowProps {
   campId: string;
   /** The save's copy of the name, shown when the camp's data is unavailable. */
   campName: string;
+  /** The child that the list is filtered by. */
+  childId: string | undefined;
   onAssign: (camp: Camp) => void;
 }
 
 export const SavedCampRow = memo(function SavedCampRow({
   campId,
   campName,
+  childId,
   onAssign,
 }: SavedCampRowProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -44,7 +47,7 @@ export const SavedCampRow = memo(function SavedCampRow({
   function openDetail(): void {
     // A tap on an open row only closes it.
     if (!isSwipeOpen) {
-      navigation.navigate('CampDetail', { campId });
+      navigation.navigate('CampDetail', { campId, childId });
     }
   }
 

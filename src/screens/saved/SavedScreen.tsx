@@ -51,6 +51,7 @@ export function SavedScreen(): ReactElement {
           <SavedCampRow
             campId={save.camp_id}
             campName={save.camp_name}
+            childId={child?.id}
             onAssign={setCampToAssign}
           />
         )}
