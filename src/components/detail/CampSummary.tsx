@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectChildren } from '../../store/selectors/documentSelectors';
 import { selectSummerYear } from '../../store/selectors/summerSelectors';
 import { selectIsSavePending } from '../../store/selectors/syncSelectors';
-import { colors, spacing } from '../../theme';
+import { colors, REDUCED_MAX_FONT_SCALE, spacing } from '../../theme';
 import { ActivityTags } from '../camp/ActivityTags';
 import {
   FORMAT_PRESENTATIONS,
@@ -38,7 +38,12 @@ export function CampSummary({ camp }: { camp: Camp }): ReactElement {
   return (
     <View style={styles.summary}>
       <View>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.name}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          style={styles.name}
+        >
           {camp.name}
         </AppText>
         <AppText color={colors.secondaryText}>

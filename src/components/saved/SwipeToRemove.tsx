@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { colors, radii, spacing, statusColors } from '../../theme';
+import { colors, radii, REDUCED_MAX_FONT_SCALE, spacing, statusColors } from '../../theme';
 import { AppText } from '../common/AppText';
 import type { ButtonAction } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -21,7 +21,11 @@ function RemoveButton({
     <Animated.View aria-hidden style={[styles.background, visibilityStyle]}>
       <Touchable label={label} onPress={onPress} style={styles.button}>
         <Icon name="trash-can-outline" size={24} color={colors.inverseText} />
-        <AppText variant="label" color={colors.inverseText} maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant="label"
+          color={colors.inverseText}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           Remove
         </AppText>
       </Touchable>
