@@ -124,11 +124,23 @@ it('collapses sessions that have ended', async () => {
   expect(screen.queryByRole('radio', { name: /^Jun 8/ })).toBeNull();
 });
 
+it('distinguishes two assignments in one week by their hours', async () => {
+  const sessions = ['9-11am', '1-4pm'].map(hours_text => buildSession({ hours_text }));
+  const camp = buildSavedCamp({ sessions });
+  await renderCampDetail(camp, {
+    assignments: sessions.map(session => ({ childIndex: 0, camp, session })),
+  });
+
+  expect(
+    await screen.findByRole('button', { name: "Remove Ava's assignment, Jul 6 – 10, 1 pm – 4 pm" }),
+  ).toBeOnTheScreen();
+});
+
 it('removes an assignment after asking', async () => {
   const camp = buildSavedCamp();
   await renderCampDetail(camp, { assignments: [{ childIndex: 0, camp }] });
 
-  await pressControl("Remove Ava's assignment, Jul 6 – 10");
+  await pressControl(/^Remove Ava's assignment/);
   await pressControl('Remove assignment');
 
   await waitFor(() => expect(screen.queryAllByText('In your plan').length).toBe(0));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDateRange } from '@sunweeks/domain/dateFormatting';
-import { joinMetadata } from '@sunweeks/domain/textFormatting';
+import { formatHoursText } from '@sunweeks/domain/hours';
+import { joinLabelParts, joinMetadata } from '@sunweeks/domain/textFormatting';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCampAssignments, type CampAssignment } from '../../hooks/useCampAssignments';
 import { useRemoveAssignment } from '../../hooks/useRemoveAssignment';
@@ -18,6 +19,10 @@ function AssignmentRow({ assignment, child, colorPair }: CampAssignment): ReactE
   const isPending = useAppSelector(state => selectIsAssignmentPending(state, assignment.id));
   const { foreground, background } = assignment.isWithdrawn ? statusColors.neutral : colorPair;
   const datesText = formatDateRange(assignment);
+  const detailText = joinMetadata([
+    assignment.isWithdrawn ? 'Session no longer listed' : formatHoursText(assignment.hours_text),
+    assignment.hasChangedDates ? 'Dates changed' : null,
+  ]);
   return (
     <View style={[styles.row, { backgroundColor: background }]}>
       <ChildAvatar child={child} />
@@ -25,20 +30,15 @@ function AssignmentRow({ assignment, child, colorPair }: CampAssignment): ReactE
         <AppText variant="control" color={foreground}>
           {joinMetadata([child.first_name, datesText])}
         </AppText>
-        {assignment.isWithdrawn && (
+        {detailText !== '' && (
           <AppText variant="metadata" color={foreground}>
-            Session no longer listed
-          </AppText>
-        )}
-        {assignment.hasChangedDates && (
-          <AppText variant="metadata" color={foreground}>
-            Dates changed
+            {detailText}
           </AppText>
         )}
       </View>
       {isPending && <PendingMarker />}
       <IconButton
-        label={`Remove ${child.first_name}'s assignment, ${datesText}`}
+        label={joinLabelParts([`Remove ${child.first_name}'s assignment`, datesText, detailText])}
         icon="close"
         color={foreground}
         onPress={() => removeAssignment(assignment, child)}
