@@ -57,6 +57,8 @@ module.exports = {
   testTimeout: 60_000,
   // The emulators need CPU time too, so more workers only add timeouts.
   maxWorkers: 2,
+  // Firebase's idle clients keep each finished test file in memory, over 2 GB by the end of a run.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     defineProject('domain', nodeProject),
     defineProject('backend', nodeProject),
