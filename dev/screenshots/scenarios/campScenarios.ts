@@ -81,6 +81,8 @@ export const campScenarios: Scenario[] = [
       await preview.getControl('Report a problem').scrollIntoViewIfNeeded();
       await captureScreen('detail-scrolled');
       await preview.pressControl('Assign to child…');
+      await captureScreen('assign-assigned');
+      await preview.pressControl(/^Jun 14/, 'radio');
       await captureScreen('assign');
       await preview.pressControl(/^Leo/, 'radio');
       await captureScreen('assign-clash');

@@ -8,6 +8,8 @@ import { Button, type ButtonAction } from './Button';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
+const MAX_CONTENT_WIDTH = 300;
+
 interface EmptyStateProps {
   artwork: ArtworkName;
   timeOfDay?: TimeOfDay;
@@ -65,7 +67,13 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radii.pill,
   },
-  smallIllustration: { width: 104, height: 104, marginBottom: 0 },
-  text: { maxWidth: 300, alignSelf: 'center', textAlign: 'center' },
-  actions: { gap: spacing.md, marginTop: spacing.sm },
+  smallIllustration: { width: 104, height: 104, marginBottom: spacing.xs },
+  text: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', textAlign: 'center' },
+  actions: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+  },
 });

@@ -117,11 +117,15 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   titles: { flex: 1 },
-  toolbar: { paddingVertical: spacing.xs },
+  toolbar: {
+    paddingVertical: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
 });
