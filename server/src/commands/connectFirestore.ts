@@ -11,16 +11,19 @@ const EMULATOR_PROBE_TIMEOUT_MS = 10_000;
 async function selectEmulator(): Promise<void> {
   const { host, port } = firebaseConfig.emulators.firestore;
   const emulatorAddress = process.env.FIRESTORE_EMULATOR_HOST || `${host}:${port}`;
+  // Unlike AbortSignal.timeout, this timer keeps the process alive while the probe is unsettled.
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), EMULATOR_PROBE_TIMEOUT_MS);
   // Without this probe, the Admin SDK retries a refused connection for minutes.
   try {
-    await fetch(`http://${emulatorAddress}/`, {
-      signal: AbortSignal.timeout(EMULATOR_PROBE_TIMEOUT_MS),
-    });
+    await fetch(`http://${emulatorAddress}/`, { signal: controller.signal });
   } catch (error) {
     throw new Error(
       `No Firestore emulator is running at ${emulatorAddress}; run "npm run dev" or pass --project ID`,
       { cause: error },
     );
+  } finally {
+    clearTimeout(timer);
   }
   process.env.FIRESTORE_EMULATOR_HOST = emulatorAddress;
   // Stops the Admin SDK from probing for a cloud metadata server.
