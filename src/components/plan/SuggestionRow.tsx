@@ -55,13 +55,15 @@ export function SuggestionRow({ suggestion, week, onPress }: SuggestionRowProps)
     camp.format === 'overnight'
       ? FORMAT_PRESENTATIONS.overnight.label
       : formatHoursText(session.hours_text),
-    profile && formatDistance(getDistanceMiles(profile, camp), camp.is_location_approximate),
   ];
+  const distanceText =
+    profile && formatDistance(getDistanceMiles(profile, camp), camp.is_location_approximate);
   const priceText = summarizePrices([session]) ?? session.price_text?.trim() ?? '';
   const tags = listWarningTags(suggestion, week);
   const labelParts = [
     `Assign ${camp.name}`,
     ...detailTexts,
+    distanceText,
     priceText,
     ...tags.map(tag => tag.label),
   ];
@@ -74,7 +76,7 @@ export function SuggestionRow({ suggestion, week, onPress }: SuggestionRowProps)
           <AppText variant="metadata" color={colors.secondaryText}>
             {joinMetadata(detailTexts)}
           </AppText>
-          {priceText !== '' && <AppText variant="label">{priceText}</AppText>}
+          <AppText variant="label">{joinMetadata([priceText, distanceText])}</AppText>
         </View>
         <Icon name="plus-circle" size={28} color={colors.primary} />
       </View>
