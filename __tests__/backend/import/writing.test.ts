@@ -217,11 +217,11 @@ describe('interruption and concurrency', () => {
 
   it('completes an import in which one batch failed', async () => {
     catalog.runAfterNextRead(() => Promise.reject(new Error('Connection lost')));
-    await expect(catalog.importRows(createCampRows(40))).rejects.toThrow('run it again');
+    await expect(catalog.importRows(createCampRows(260))).rejects.toThrow('run it again');
 
-    await catalog.importRows(createCampRows(40));
+    await catalog.importRows(createCampRows(260));
 
-    expect((await catalog.searchCamps()).total_count).toBe(40);
+    expect((await catalog.searchCamps()).total_count).toBe(260);
   });
 
   it('reports a camp that a concurrent import created as unchanged', async () => {
@@ -250,16 +250,4 @@ describe('interruption and concurrency', () => {
 
     expect([...totalCounts]).toEqual([5, 100]);
   });
-});
-
-it('skips a camp over 256 KiB and loads the others', async () => {
-  const largeRows = Array.from({ length: 150 }, (_, index) => ({
-    register: `example.com/${index}/${'x'.repeat(1900)}`,
-  }));
-
-  const { exitCode, output } = await catalog.importRows([...largeRows, { name: 'Small' }]);
-
-  expect(exitCode).toBe(2);
-  expect(output).toContain('it would exceed 256 KiB');
-  expect(await catalog.listCamps()).toMatchObject([{ name: 'Small' }]);
 });

@@ -1,4 +1,5 @@
 import { ACTIVITIES, type Activity } from '@sunweeks/domain/camp';
+import { memoizeParser } from './memoizeParser';
 
 /** Model-labelled, comma-separated category keywords. Each also matches with a final "s". */
 const KEYWORDS: Record<Activity, string> = {
@@ -35,7 +36,7 @@ const SORTED_KEYWORDS = [...ACTIVITIES_BY_KEYWORD.keys()].sort(
 const KEYWORD_PATTERN = new RegExp(String.raw`\b(?:${SORTED_KEYWORDS.join('|')})(?=s?\b)`, 'g');
 
 /** Returns the activities that `text` names, in its order; `other` if it names none of them. */
-export function parseActivities(text: string): Activity[] {
+export const parseActivities = memoizeParser((text): Activity[] => {
   const words = text
     .toLowerCase()
     .replaceAll('.', '')
@@ -43,4 +44,4 @@ export function parseActivities(text: string): Activity[] {
     .replace(/[_-]/g, ' ');
   const keywords: string[] = words.match(KEYWORD_PATTERN) ?? ['other'];
   return [...new Set(keywords.map(keyword => ACTIVITIES_BY_KEYWORD.get(keyword) ?? 'other'))];
-}
+});

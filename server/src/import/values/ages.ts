@@ -1,5 +1,6 @@
 import { UNLIMITED_MAX_AGE, type AgeRange } from '@sunweeks/domain/ages';
 import { InvalidValueError } from '../errors';
+import { memoizeParser } from './memoizeParser';
 import { normalizeDashes } from './text';
 
 const GRADE_PATTERN = /grade|\bgr\b|kinder|\b(?:pre|p|t)?k\b|\d(?:st|nd|rd|th)\b/;
@@ -41,9 +42,9 @@ function parseCompletedYears(ageText: string): number {
 }
 
 /** Returns completed years: "5 Years 6 Months" is 5. */
-export function parseAge(text: string): number {
-  return parseCompletedYears(normalizeAgeText(text));
-}
+export const parseAge = memoizeParser((text): number =>
+  parseCompletedYears(normalizeAgeText(text)),
+);
 
 /** Reads "18+" as no upper limit. */
 export function parseMaxAge(text: string): number {

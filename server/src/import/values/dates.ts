@@ -3,6 +3,7 @@ import { isSessionLengthValid, MAX_SESSION_DAY_COUNT } from '@sunweeks/domain/ca
 import { millisecondsInDay } from 'date-fns/constants';
 import { isExists } from 'date-fns/isExists';
 import { InvalidValueError } from '../errors';
+import { memoizeParser } from './memoizeParser';
 import { normalizeDashes } from './text';
 
 /** One end of a range may omit what the other end states, as in "July 11-24, 2027". */
@@ -95,9 +96,9 @@ function buildDate({ year, month, day }: DateParts = {}): CalendarDate {
 }
 
 /** Reads numeric dates in US order, month first. Ignores a time of day. */
-export function parseDate(text: string): CalendarDate {
-  return buildDate(matchDateParts(normalizeDateText(text)));
-}
+export const parseDate = memoizeParser((text): CalendarDate =>
+  buildDate(matchDateParts(normalizeDateText(text))),
+);
 
 /** Returns the "9:00 AM" of "6/21/2027 9:00 AM", or '' for midnight or a time with a zone. */
 export function extractLocalTime(text: string): string {

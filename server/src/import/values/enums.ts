@@ -1,5 +1,6 @@
 import type { CampFormat, OperatorType } from '@sunweeks/domain/camp';
 import { InvalidValueError } from '../errors';
+import { memoizeParser } from './memoizeParser';
 
 const FORMAT_PATTERNS: [CampFormat, RegExp][] = [
   ['day', /^(?:(?:full|half|all)?day|daytime|commuter)(?:camps?)?$/],
@@ -20,10 +21,8 @@ function parseEnum<Value extends string>(text: string, patterns: [Value, RegExp]
   return match[0];
 }
 
-export function parseFormat(text: string): CampFormat {
-  return parseEnum(text, FORMAT_PATTERNS);
-}
+export const parseFormat = memoizeParser((text): CampFormat => parseEnum(text, FORMAT_PATTERNS));
 
-export function parseOperatorType(text: string): OperatorType {
-  return parseEnum(text, OPERATOR_TYPE_PATTERNS);
-}
+export const parseOperatorType = memoizeParser((text): OperatorType =>
+  parseEnum(text, OPERATOR_TYPE_PATTERNS),
+);

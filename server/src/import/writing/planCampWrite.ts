@@ -25,6 +25,8 @@ export interface CampWritePlan {
   outcome: CampOutcome;
   /** Absent when nothing is to be written. Lacks `import_run_id`. */
   document?: DocumentData;
+  /** The size of `document` as JSON. */
+  documentBytes?: number;
 }
 
 function skipCamp(camp: ListedCamp, skipReason: SkipReason): CampWritePlan {
@@ -72,7 +74,8 @@ export function planCampWrite(
     ...content,
     sessions: sortSessions([...content.sessions, ...keptSessions]),
   });
-  if (Buffer.byteLength(json) > MAX_CAMP_BYTES) {
+  const documentBytes = Buffer.byteLength(json);
+  if (documentBytes > MAX_CAMP_BYTES) {
     return skipCamp(camp, 'too_large');
   }
 
@@ -83,5 +86,9 @@ export function planCampWrite(
   if (document.import_hash === uneditedCamp?.import_hash) {
     return { outcome: { ...outcome, status: 'unchanged' } };
   }
-  return { outcome: { ...outcome, status: storedDocument ? 'updated' : 'created' }, document };
+  return {
+    outcome: { ...outcome, status: storedDocument ? 'updated' : 'created' },
+    document,
+    documentBytes,
+  };
 }

@@ -9,13 +9,15 @@ import {
 } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { isWriteConflict } from '../../firestore/isWriteConflict';
+import { MEBIBYTE } from '../limits';
 import type { WriteOptions } from '../options';
 import type { ListedCamp, Listing } from '../parsing/parseListing';
 import { planCampWrite, type CampOutcome } from './planCampWrite';
 
-/** This many camps of MAX_CAMP_BYTES fit in Firestore's limit of 10 MiB for a request. */
-const BATCH_SIZE = 32;
-const CONCURRENT_BATCH_COUNT = 8;
+const BATCH_SIZE = 250;
+/** Measured as JSON. Firestore limits a request to 10 MiB. */
+const MAX_BATCH_BYTES = 4 * MEBIBYTE;
+const CONCURRENT_BATCH_COUNT = 4;
 const MAX_ATTEMPT_COUNT = 5;
 
 interface ImportRun {
@@ -55,6 +57,14 @@ async function writeBatch(
   const plans = camps.map((camp, index) =>
     planCampWrite(camp, snapshots[index]?.data(), listing, options),
   );
+  const batchBytes = plans.reduce((total, { documentBytes = 0 }) => total + documentBytes, 0);
+  if (batchBytes > MAX_BATCH_BYTES) {
+    const middleIndex = Math.floor(camps.length / 2);
+    return [
+      ...(await writeBatch(run, camps.slice(0, middleIndex))),
+      ...(await writeBatch(run, camps.slice(middleIndex))),
+    ];
+  }
   if (!options.isDryRun && plans.some(plan => plan.document)) {
     const batch = firestore.batch();
     snapshots.forEach((snapshot, index) => {
