@@ -28,7 +28,7 @@ export type DeviceName = keyof typeof DEVICE_PROFILES;
 
 /** The URL parameters of the preview. `email` and `password` sign in before the first render. */
 export type PreviewParameters = Partial<
-  Record<'current_date' | 'email' | 'password' | 'map', string>
+  Record<'current_date' | 'email' | 'password' | 'map' | 'missing_variable', string>
 >;
 
 type Role = Parameters<Page['getByRole']>[0];

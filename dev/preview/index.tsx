@@ -1,6 +1,8 @@
 import './polyfills';
+import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
+import { ConfigurationErrorScreen } from '../../src/screens/startup/ConfigurationErrorScreen';
 import { createPreviewServices } from './createPreviewServices';
 
 const MAX_PHONE_WIDTH = 500;
@@ -14,16 +16,25 @@ function renderPhoneFrame(rootElement: Element): void {
   rootElement.replaceChildren(frame);
 }
 
+function renderRoot(rootElement: Element, element: ReactElement): void {
+  AppRegistry.registerComponent('Sunweeks', () => () => element);
+  AppRegistry.runApplication('Sunweeks', { rootTag: rootElement });
+}
+
 async function renderApp(rootElement: Element): Promise<void> {
   const parameters = new URLSearchParams(location.search);
+  const variableNames = parameters.getAll('missing_variable');
+  if (variableNames.length > 0) {
+    renderRoot(rootElement, <ConfigurationErrorScreen variableNames={variableNames} />);
+    return;
+  }
   const portsResponse = await fetch('/emulator-ports.json');
   const services = createPreviewServices(await portsResponse.json(), parameters);
   const email = parameters.get('email');
   if (email !== null) {
     await services.auth.signInWithEmail({ email, password: parameters.get('password') ?? '' });
   }
-  AppRegistry.registerComponent('Sunweeks', () => App);
-  AppRegistry.runApplication('Sunweeks', { rootTag: rootElement, initialProps: { services } });
+  renderRoot(rootElement, <App services={services} />);
 }
 
 const rootElement = document.querySelector('#root') ?? document.body;

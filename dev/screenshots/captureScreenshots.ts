@@ -15,13 +15,20 @@ import { runScenario, SCREENSHOT_DIRECTORY } from './runScenario';
 import { SCREENSHOT_YEAR, type Scenario } from './scenario';
 import { accountScenarios } from './scenarios/accountScenarios';
 import { campScenarios } from './scenarios/campScenarios';
+import { failureScenarios } from './scenarios/failureScenarios';
 import { planScenarios } from './scenarios/planScenarios';
 import { searchScenarios } from './scenarios/searchScenarios';
 import { MAXIMAL_CAMP, MINIMAL_CAMP } from './worstContent';
 
 // Usage: npm run screenshots [-- NAME_PREFIX...]
 
-const ALL_SCENARIOS = [...searchScenarios, ...campScenarios, ...planScenarios, ...accountScenarios];
+const ALL_SCENARIOS = [
+  ...searchScenarios,
+  ...campScenarios,
+  ...planScenarios,
+  ...accountScenarios,
+  ...failureScenarios,
+];
 const CATALOG_RADIUS_MILES = 50;
 const CONCURRENT_PAGE_COUNT = 2;
 
