@@ -180,7 +180,7 @@ function resolveUnsave(
   return acceptWrite(...changes, { collection: 'saves', id: saveId, document: null });
 }
 
-function resolveAssignment(
+function resolveSessionAssignment(
   documents: UserDocuments,
   write: PendingWriteOf<'assign_session'>,
 ): WriteResolution {
@@ -239,7 +239,7 @@ export function resolvePendingWrite(
     case 'unsave_camp':
       return resolveUnsave(documents, write);
     case 'assign_session':
-      return resolveAssignment(documents, write);
+      return resolveSessionAssignment(documents, write);
     case 'remove_assignment':
       return resolveAssignmentRemoval(documents, write);
     case 'submit_feedback':
