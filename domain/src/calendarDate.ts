@@ -4,6 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
+import { compareText } from './compareText';
 
 /** A `YYYY-MM-DD` date with no time zone. String comparison orders these chronologically. */
 export type CalendarDate = string;
@@ -49,7 +50,7 @@ export function doRangesOverlap(left: DateRange, right: DateRange): boolean {
 
 /** Orders by `start_date`, then `end_date`. */
 export function compareDateRanges(left: DateRange, right: DateRange): number {
-  const leftKey = left.start_date + left.end_date;
-  const rightKey = right.start_date + right.end_date;
-  return Number(leftKey > rightKey) - Number(leftKey < rightKey);
+  return (
+    compareText(left.start_date, right.start_date) || compareText(left.end_date, right.end_date)
+  );
 }

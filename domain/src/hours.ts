@@ -1,3 +1,5 @@
+import { compareText } from './compareText';
+
 /** Daily hours as `HH:MM` on a 24-hour clock. String comparison orders these chronologically. */
 export interface Hours {
   start_time: string;
@@ -81,6 +83,15 @@ export function parseHours(hoursText: string | undefined): Hours | null {
     start_time: formatMinuteOfDay(candidate.start),
     end_time: formatMinuteOfDay(candidate.end),
   };
+}
+
+function getStartTime(hoursText: string | undefined): string {
+  return parseHours(hoursText)?.start_time ?? '';
+}
+
+/** Orders two hours texts by their start. A text with no single reading comes first. */
+export function compareStartTimes(left: string | undefined, right: string | undefined): number {
+  return compareText(getStartTime(left), getStartTime(right));
 }
 
 function formatTime(time: string): string {

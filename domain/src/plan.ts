@@ -5,7 +5,7 @@ import {
   type ConflictKind,
   type ConflictSeverity,
 } from './conflicts';
-import { parseHours } from './hours';
+import { compareStartTimes } from './hours';
 import type { ResolvedAssignment } from './resolvedAssignment';
 import type { Child } from './userDocuments';
 import { doesCoverWeek } from './weekCoverage';
@@ -30,12 +30,8 @@ export interface ChildPlan {
   conflictCounts: Record<ConflictSeverity, number>;
 }
 
-function getStartTime({ hours_text }: ResolvedAssignment): string {
-  return parseHours(hours_text)?.start_time ?? '';
-}
-
 function compareAssignments(left: ResolvedAssignment, right: ResolvedAssignment): number {
-  return compareDateRanges(left, right) || getStartTime(left).localeCompare(getStartTime(right));
+  return compareDateRanges(left, right) || compareStartTimes(left.hours_text, right.hours_text);
 }
 
 function isInSummer(entry: PlanEntry): boolean {

@@ -1,7 +1,7 @@
 import type { DateRange } from '@sunweeks/domain/calendarDate';
-import { parseHours } from '@sunweeks/domain/hours';
+import { compareText } from '@sunweeks/domain/compareText';
+import { compareStartTimes } from '@sunweeks/domain/hours';
 import type { ListedSession } from './parsing/readSession';
-import { compareText } from './values/text';
 
 export function getDatesKey({ start_date, end_date }: DateRange): string {
   return `${start_date} ${end_date}`;
@@ -13,16 +13,12 @@ export function getSessionKey(session: ListedSession): string {
   return `${getDatesKey(session)}\n${hours_text}\n${price_text}\n${register_url}`;
 }
 
-function getStartTime(session: ListedSession): string {
-  return parseHours(session.hours_text)?.start_time ?? '';
-}
-
 /** Sorts chronologically, then by the other fields, so that the order of rows has no effect. */
 export function sortSessions<Item extends ListedSession>(sessions: Item[]): Item[] {
   return sessions.toSorted(
     (left, right) =>
       compareText(left.start_date, right.start_date) ||
-      compareText(getStartTime(left), getStartTime(right)) ||
+      compareStartTimes(left.hours_text, right.hours_text) ||
       compareText(getSessionKey(left), getSessionKey(right)),
   );
 }

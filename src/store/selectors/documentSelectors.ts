@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { compareText } from '@sunweeks/domain/compareText';
 import { areDocumentsEqual, type UserDocument } from '@sunweeks/domain/documentChanges';
 import type { PendingWrite } from '@sunweeks/domain/pendingWrite';
 import { applyPendingWrites } from '@sunweeks/domain/resolvePendingWrite';
@@ -18,12 +19,8 @@ function areDocumentListsEqual(left: UserDocument[], right: UserDocument[]): boo
   );
 }
 
-function compareIds(left: string, right: string): number {
-  return left < right ? -1 : 1;
-}
-
 function compareByCreation(left: Child | Assignment, right: Child | Assignment): number {
-  return left.created_at - right.created_at || compareIds(left.id, right.id);
+  return left.created_at - right.created_at || compareText(left.id, right.id);
 }
 
 /** Oldest first. The writes that a revoked session left are hidden until their user returns. */
@@ -64,7 +61,7 @@ export const selectSaves = createStableSelector(
   selectDocuments,
   documents =>
     Object.values(documents.saves).sort(
-      (left, right) => right.saved_at - left.saved_at || compareIds(left.camp_id, right.camp_id),
+      (left, right) => right.saved_at - left.saved_at || compareText(left.camp_id, right.camp_id),
     ),
   areDocumentListsEqual,
 );

@@ -1,9 +1,9 @@
 import { ACTIVITIES, type Activity, type Camp } from '@sunweeks/domain/camp';
+import { compareText } from '@sunweeks/domain/compareText';
 import { groupBy, type NonEmptyArray } from '../collections';
 import type { Field } from '../fields';
 import { MAX_SESSION_COUNT } from '../limits';
 import { getSessionKey, sortSessions } from '../sessionKeys';
-import { compareText } from '../values/text';
 import type { CampRow } from './readCampRow';
 import type { CampLocation } from './readLocation';
 import type { ListedSession } from './readSession';

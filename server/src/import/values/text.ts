@@ -13,11 +13,6 @@ export function normalizeDashes(text: string): string {
   return text.replace(/[\u2010-\u2015\u2212]/g, '-');
 }
 
-/** Compares by code unit, so that the order does not depend on the machine's locale. */
-export function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 export function quoteAll(texts: string[]): string {
   return texts.map(text => JSON.stringify(text)).join(', ');
 }
